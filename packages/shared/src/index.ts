@@ -1,0 +1,12 @@
+export * from './clamp';
+export * from './constants';
+export * from './errors';
+export * from './events';
+export * from './hexColor';
+export * from './points';
+export * from './roomCode';
+export * from './schemas/account';
+export * from './schemas/room';
+export * from './schemas/stroke';
+export * from './zones';
+export { revSchema, roomCodeSchema, zoneSchema } from './schemas/common';
