@@ -1,0 +1,105 @@
+import {
+  forEachPoint,
+  STROKE_STALL_TIMEOUT_MS,
+  type PointBatch,
+  type Stroke,
+  type StrokeContent,
+} from '@halfsies/shared';
+import { Timer } from '../timer';
+import type { LiveStroke } from '../types';
+import { GrowingStroke } from './growingStroke';
+
+type Listeners = {
+  /** A stroke started, stalled, resumed or was removed. */
+  onStrokeChange: (strokeId: string) => void;
+  onPointsChange: () => void;
+};
+
+type RemoteStroke = {
+  stroke: GrowingStroke;
+  /** The rev of the part that the server had stored when the author resumed the stroke on a new connection. */
+  storedRev: number | undefined;
+  stallTimer: Timer;
+  isStale: boolean;
+};
+
+/** The strokes that other devices are drawing. */
+export class RemoteStrokes {
+  private readonly remoteStrokes = new Map<string, RemoteStroke>();
+
+  constructor(private readonly listeners: Listeners) {}
+
+  getStrokes(): LiveStroke[] {
+    return Array.from(this.remoteStrokes.values(), ({ stroke }) => stroke);
+  }
+
+  /** Replaces a live stroke with the same id: a start is repeated, with all points so far, after a reconnect. */
+  startStroke(content: StrokeContent, storedRev: number | undefined): void {
+    const remote = { stroke: new GrowingStroke(content), storedRev, stallTimer: new Timer(), isStale: false };
+    remote.stroke.appendBatch(content.points);
+    this.deleteStroke(content.id);
+    this.remoteStrokes.set(content.id, remote);
+    this.restartStallTimer(remote);
+    this.listeners.onStrokeChange(content.id);
+  }
+
+  /** Ignores a batch that follows a lost one; the stroke's end carries every point. */
+  appendBatch({ id, from, points }: PointBatch): void {
+    const remote = this.remoteStrokes.get(id);
+    if (!remote || from > remote.stroke.pointCount) return;
+    const { stroke } = remote;
+    const duplicateCount = stroke.pointCount - from;
+    forEachPoint(points, (x, y, time, index) => {
+      if (index >= duplicateCount) stroke.appendPoint(x, y, time);
+    });
+    this.restartStallTimer(remote);
+    if (stroke.isStalled) {
+      stroke.isStalled = false;
+      this.listeners.onStrokeChange(id);
+    } else {
+      this.listeners.onPointsChange();
+    }
+  }
+
+  cancelStroke(strokeId: string): void {
+    if (this.deleteStroke(strokeId)) this.listeners.onStrokeChange(strokeId);
+  }
+
+  /** Removes the strokes that `storedStrokes` supersede. Notifies nobody, so the caller publishes both in one step. */
+  removeSupersededStrokes(storedStrokes: ReadonlyMap<string, Stroke>): void {
+    for (const [strokeId, { stroke, storedRev }] of this.remoteStrokes) {
+      const stored = storedStrokes.get(strokeId);
+      if (!stored) continue;
+      const isEarlierPart = stored.rev === storedRev || stored.points.length < stroke.points.length;
+      if (stored.status !== 'drawing' || !isEarlierPart) this.deleteStroke(strokeId);
+    }
+  }
+
+  /** Call before a join: the server then repeats the start of each stroke that is still live. */
+  markAllStale(): void {
+    for (const remote of this.remoteStrokes.values()) remote.isStale = true;
+  }
+
+  /** Call once the copy has caught up: a stroke that is neither live nor stored by then was cancelled. */
+  cancelStaleStrokes(): void {
+    for (const [strokeId, { isStale }] of this.remoteStrokes) {
+      if (isStale) this.cancelStroke(strokeId);
+    }
+  }
+
+  dispose(): void {
+    for (const strokeId of this.remoteStrokes.keys()) this.deleteStroke(strokeId);
+  }
+
+  private deleteStroke(strokeId: string): boolean {
+    this.remoteStrokes.get(strokeId)?.stallTimer.stop();
+    return this.remoteStrokes.delete(strokeId);
+  }
+
+  private restartStallTimer({ stroke, stallTimer }: RemoteStroke): void {
+    stallTimer.start(STROKE_STALL_TIMEOUT_MS, () => {
+      stroke.isStalled = true;
+      this.listeners.onStrokeChange(stroke.content.id);
+    });
+  }
+}

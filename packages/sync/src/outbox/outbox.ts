@@ -1,0 +1,117 @@
+import type { ErrorBody, StrokeReference } from '@halfsies/shared';
+import { createNanoEvents } from 'nanoevents';
+import type { DeviceStorage } from '../storage/deviceStorage';
+import { OUTBOX_FORMAT, OUTBOX_KEY_PREFIX, type Change, type OutboxRecord } from '../storage/formats';
+
+const UNREADABLE_ENTRY_ERROR: ErrorBody = {
+  code: 'outbox_entry_unreadable',
+  message: 'An unsent stroke on this device was damaged and could not be sent',
+};
+
+export type OutboxEntry = OutboxRecord & {
+  key: string;
+  /** True once the entry is known to be on disk. */
+  isStored: boolean;
+};
+
+/**
+ * The changes, for all rooms, that the server has not acknowledged, oldest first.
+ * Each entry has its own random key, so browser tabs that share the storage never overwrite each other.
+ */
+export class Outbox {
+  /** `change` fires when an entry for that stroke is added or removed. */
+  readonly events = createNanoEvents<{ change: (stroke: StrokeReference) => void }>();
+  private entries = new Set<OutboxEntry>();
+  private readonly entriesByStrokeId = new Map<string, OutboxEntry[]>();
+  private readonly seenKeys = new Set<string>();
+  private readonly undeletedKeys: string[] = [];
+  private lastSequence = 0;
+
+  constructor(
+    private readonly storage: DeviceStorage,
+    private readonly createUuid: () => string,
+    private readonly onError: (error: ErrorBody) => void,
+  ) {}
+
+  getEntries(): ReadonlySet<OutboxEntry> {
+    return this.entries;
+  }
+
+  getRoomEntries(code: string): OutboxEntry[] {
+    return [...this.entries].filter((entry) => entry.change.payload.code === code);
+  }
+
+  getStrokeEntries(strokeId: string): readonly OutboxEntry[] {
+    return this.entriesByStrokeId.get(strokeId) ?? [];
+  }
+
+  addChange(seat: string, change: Change): void {
+    // The clock orders entries across tabs; `lastSequence` keeps the order if the clock is set back.
+    const sequence = Math.max(Date.now(), this.lastSequence + 1);
+    const record = { sequence, seat, createdAt: new Date().toISOString(), change };
+    const entry = { ...record, key: OUTBOX_KEY_PREFIX + this.createUuid(), isStored: false };
+    void this.storage.writeItem(entry.key, OUTBOX_FORMAT.serialize(record)).then((isStored) => {
+      entry.isStored = isStored;
+    });
+    this.indexEntry(entry);
+    this.events.emit('change', change.payload);
+  }
+
+  removeEntry(entry: OutboxEntry): void {
+    if (!this.entries.delete(entry)) return;
+    const { payload } = entry.change;
+    const remainingEntries = this.getStrokeEntries(payload.id).filter((other) => other !== entry);
+    if (remainingEntries.length > 0) this.entriesByStrokeId.set(payload.id, remainingEntries);
+    else this.entriesByStrokeId.delete(payload.id);
+    // Failed deletions are retried first: an undo left on disk without its redo would hide the stroke after a restart.
+    for (const key of [...this.undeletedKeys.splice(0), entry.key]) void this.deleteKey(key);
+    this.events.emit('change', payload);
+  }
+
+  /** Reconciles the entries with the disk, where an earlier run or another tab may have added or deleted some. */
+  async loadEntries(): Promise<void> {
+    const storedEntries = [...this.entries].filter((entry) => entry.isStored);
+    const items = await this.storage.readEntries(OUTBOX_KEY_PREFIX);
+    if (!items) return;
+
+    // Another tab delivered these. Only a status change is unsafe to repeat, since it could reverse a later one.
+    const keys = new Set(items.map(([key]) => key));
+    for (const entry of storedEntries) {
+      if (entry.change.name === 'stroke:status' && !keys.has(entry.key)) this.removeEntry(entry);
+    }
+
+    const newEntries = items.flatMap(([key, text]) =>
+      this.seenKeys.has(key) ? [] : (this.parseEntry(key, text) ?? []),
+    );
+    for (const entry of newEntries) this.indexEntry(entry);
+    this.entries = new Set([...this.entries].sort(compareSequence));
+    for (const entry of newEntries) this.events.emit('change', entry.change.payload);
+  }
+
+  private parseEntry(key: string, text: string): OutboxEntry | null {
+    const record = OUTBOX_FORMAT.parse(text);
+    if (record) return { ...record, key, isStored: true };
+    this.seenKeys.add(key);
+    if (!OUTBOX_FORMAT.isNewerVersion(text)) {
+      this.onError(UNREADABLE_ENTRY_ERROR);
+      void this.deleteKey(key);
+    }
+    return null;
+  }
+
+  private indexEntry(entry: OutboxEntry): void {
+    const strokeId = entry.change.payload.id;
+    this.entries.add(entry);
+    this.entriesByStrokeId.set(strokeId, [...this.getStrokeEntries(strokeId), entry].sort(compareSequence));
+    this.seenKeys.add(entry.key);
+    this.lastSequence = Math.max(this.lastSequence, entry.sequence);
+  }
+
+  private async deleteKey(key: string): Promise<void> {
+    if (!(await this.storage.writeItem(key, null))) this.undeletedKeys.push(key);
+  }
+}
+
+function compareSequence(first: OutboxEntry, second: OutboxEntry): number {
+  return first.sequence - second.sequence;
+}

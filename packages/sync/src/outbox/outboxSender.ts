@@ -1,0 +1,96 @@
+import { countPoints, type Acknowledgement } from '@halfsies/shared';
+import type { RealtimeConnection } from '../ports';
+import type { Change } from '../storage/formats';
+import type { Outbox, OutboxEntry } from './outbox';
+
+/** The send window. The point limit, about 200 KB, keeps heartbeats from queueing behind strokes on a slow link. */
+const MAX_UNACKNOWLEDGED_ENTRIES = 100;
+const MAX_UNACKNOWLEDGED_POINTS = 20_000;
+
+/** The entries that await an acknowledgement on one transport. */
+type SendWindow = { entries: Set<OutboxEntry>; pointCount: number; isOpen: boolean };
+
+/** Records an acknowledgement. The entry stays in the outbox until the promise resolves. */
+type AcknowledgementHandler = (entry: OutboxEntry, acknowledgement: Acknowledgement<Change['name']>) => Promise<void>;
+
+/** Sends the outbox in order, pipelined. On each new transport it starts again from the oldest entry. */
+export class OutboxSender {
+  private window = createSendWindow();
+  private readonly acknowledgedEntries = new Map<OutboxEntry, Promise<void>>();
+
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly connection: RealtimeConnection,
+    private readonly onAcknowledgement: AcknowledgementHandler,
+  ) {
+    outbox.events.on('change', () => this.fillWindow());
+    connection.onStatusChange(() => void this.resetWindow());
+    void this.resetWindow();
+  }
+
+  /** True if an event sent now reaches the server after every entry. */
+  hasSentAllEntries(): boolean {
+    return this.window.isOpen && this.findUnsentEntry() === undefined;
+  }
+
+  async waitForAcknowledgedEntries(): Promise<void> {
+    await Promise.all(this.acknowledgedEntries.values());
+  }
+
+  private async resetWindow(): Promise<void> {
+    const window = createSendWindow();
+    this.window = window;
+    if (this.connection.getStatus() !== 'connected') return;
+    await this.outbox.loadEntries();
+    window.isOpen = true;
+    this.fillWindow();
+  }
+
+  private fillWindow(): void {
+    while (hasCapacity(this.window)) {
+      const entry = this.findUnsentEntry();
+      if (!entry) return;
+      void this.sendEntry(entry, this.window);
+    }
+  }
+
+  private findUnsentEntry(): OutboxEntry | undefined {
+    for (const entry of this.outbox.getEntries()) {
+      if (!this.window.entries.has(entry) && !this.acknowledgedEntries.has(entry)) return entry;
+    }
+    return undefined;
+  }
+
+  private async sendEntry(entry: OutboxEntry, window: SendWindow): Promise<void> {
+    const { name, payload } = entry.change;
+    const pointCount = name === 'stroke:end' ? countPoints(payload.points) : 0;
+    window.entries.add(entry);
+    window.pointCount += pointCount;
+
+    const acknowledgement = await this.connection.sendRequest(name, payload).catch(() => null);
+    if (!acknowledgement) {
+      // The transport has failed. No later entry may overtake this one on it.
+      window.isOpen = false;
+      return;
+    }
+
+    this.acknowledgedEntries.set(entry, this.completeEntry(entry, acknowledgement));
+    window.entries.delete(entry);
+    window.pointCount -= pointCount;
+    this.fillWindow();
+  }
+
+  private async completeEntry(entry: OutboxEntry, acknowledgement: Acknowledgement<Change['name']>): Promise<void> {
+    await this.onAcknowledgement(entry, acknowledgement);
+    this.outbox.removeEntry(entry);
+    this.acknowledgedEntries.delete(entry);
+  }
+}
+
+function createSendWindow(): SendWindow {
+  return { entries: new Set(), pointCount: 0, isOpen: false };
+}
+
+function hasCapacity({ isOpen, entries, pointCount }: SendWindow): boolean {
+  return isOpen && entries.size < MAX_UNACKNOWLEDGED_ENTRIES && pointCount < MAX_UNACKNOWLEDGED_POINTS;
+}

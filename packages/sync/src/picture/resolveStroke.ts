@@ -1,0 +1,28 @@
+import type { Stroke } from '@halfsies/shared';
+import type { OutboxRecord } from '../storage/formats';
+import type { VisibleStroke } from '../types';
+
+/** Above every order that the server assigns, so that unsent strokes are painted last. */
+const UNSENT_ORDER_OFFSET = 2 ** 32;
+
+export type ResolvedStroke = { stroke: VisibleStroke; order: number; isMine: boolean; isVisible: boolean };
+
+/** Predicts a stroke's state once the server has applied `pendingRecords` to `stored`. Null if it has no content. */
+export function resolveStroke(
+  stored: Stroke | undefined,
+  pendingRecords: readonly OutboxRecord[],
+): ResolvedStroke | null {
+  let resolved: ResolvedStroke | null = stored
+    ? { stroke: stored, order: stored.order, isMine: stored.mine, isVisible: stored.status !== 'undone' }
+    : null;
+  for (const { change, sequence, createdAt } of pendingRecords) {
+    if (change.name === 'stroke:end') {
+      const stroke = { ...change.payload, createdAt };
+      if (resolved) resolved.stroke = stroke;
+      else resolved = { stroke, order: UNSENT_ORDER_OFFSET + sequence, isMine: true, isVisible: true };
+    } else if (resolved) {
+      resolved.isVisible = change.name === 'stroke:status' && change.payload.status === 'done';
+    }
+  }
+  return resolved;
+}
