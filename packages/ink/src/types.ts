@@ -36,3 +36,12 @@ export interface Scene {
   getColorAt(x: number, y: number): string;
   dispose(): void;
 }
+
+/** Rows of RGBA bytes. */
+export type Pixels = Readonly<{ width: number; height: number; data: Uint8Array<ArrayBuffer> }>;
+
+/** An off-screen picture of the whole canvas, without a grid. */
+export interface PictureRenderer extends Pick<Scene, 'setStrokes' | 'rasterize' | 'getProgress' | 'dispose'> {
+  /** The opaque picture as far as it has been rasterized. */
+  readPixels(): Pixels;
+}

@@ -1,0 +1,109 @@
+import type { StrokeContent } from '@halfsies/shared';
+import { getBrushOpacity } from '../brushes';
+import { hasOverlap, inflateRect } from '../geometry/bounds';
+import type { ChunkCursor } from '../geometry/chunks';
+import { EDGE_PIXELS, getStrokeBounds, readMarks } from './strokeMarks';
+import type { Tile } from './Tile';
+
+/** A long bake shows its partial result this often. Each publication costs a texture upload per changed tile. */
+const PARTIAL_PUBLISH_INTERVAL_MS = 400;
+
+function isSameStroke(a: StrokeContent | undefined, b: StrokeContent | undefined): boolean {
+  return a === b || (a?.id === b?.id && a?.points.length === b?.points.length);
+}
+
+function countCommonStrokes(a: readonly StrokeContent[], b: readonly StrokeContent[]): number {
+  const maxCount = Math.min(a.length, b.length);
+  let count = 0;
+  while (count < maxCount && isSameStroke(a[count], b[count])) count++;
+  return count;
+}
+
+/** Keeps tiles equal to a list of finished strokes, repainting only the tiles that a change touches. */
+export class BakedLayer {
+  private strokes: readonly StrokeContent[] = [];
+  private nextIndex = 0;
+  /** Set while the stroke at `nextIndex` is partly painted. */
+  private chunkCursor: ChunkCursor | undefined;
+  private publishedCount = 0;
+  private lastPublishTime = 0;
+  private hasPendingWork = false;
+
+  constructor(
+    private readonly tiles: readonly Tile[],
+    private readonly scale: number,
+  ) {}
+
+  /** The number of strokes left to bake. It is at least 1 until the result is published. */
+  get pendingCount(): number {
+    return this.hasPendingWork ? Math.max(1, this.strokes.length - this.nextIndex) : 0;
+  }
+
+  setStrokes(strokes: readonly StrokeContent[]): void {
+    if (strokes === this.strokes) return;
+    const commonCount = countCommonStrokes(this.strokes, strokes);
+    const hasRemovals = commonCount < this.strokes.length;
+    this.strokes = strokes;
+    if (hasRemovals) this.rewind(commonCount);
+    if (!this.hasPendingWork) this.lastPublishTime = performance.now();
+    this.hasPendingWork ||= hasRemovals || commonCount < strokes.length;
+  }
+
+  /** Returns the finished stroke with this id if the published tiles do not show it yet. */
+  findUnpublishedStroke(id: string): StrokeContent | undefined {
+    for (let index = this.strokes.length - 1; index >= this.publishedCount; index--) {
+      if (this.strokes[index]?.id === id) return this.strokes[index];
+    }
+    return undefined;
+  }
+
+  /** Paints at least one chunk, and then more until `deadline` on the `performance.now()` clock. */
+  rasterize(deadline: number): void {
+    if (!this.hasPendingWork) return;
+    for (let stroke = this.strokes[this.nextIndex]; stroke; stroke = this.strokes[this.nextIndex]) {
+      if (this.paintNextChunk(stroke) && performance.now() >= deadline) break;
+    }
+    this.hasPendingWork = this.nextIndex < this.strokes.length;
+    if (!this.hasPendingWork) {
+      this.publish(this.tiles);
+    } else if (!this.chunkCursor && performance.now() - this.lastPublishTime > PARTIAL_PUBLISH_INTERVAL_MS) {
+      this.publish(this.tiles.filter((tile) => !tile.isBehindImage));
+    }
+  }
+
+  /** Returns false if no tile needed the stroke. */
+  private paintNextChunk(stroke: StrokeContent): boolean {
+    const index = this.nextIndex;
+    const bounds = inflateRect(getStrokeBounds(stroke), EDGE_PIXELS / this.scale);
+    const tiles = this.tiles.filter((tile) => tile.nextIndex <= index && hasOverlap(tile.region.rect, bounds));
+    if (tiles.length > 0) {
+      const { marks, next } = readMarks(stroke, this.scale, this.chunkCursor);
+      for (const tile of tiles) {
+        for (const mark of marks) {
+          if (hasOverlap(tile.region.rect, mark.bounds)) tile.drawMark(mark, index, this.strokes.length);
+        }
+        if (!next) tile.finishStroke(getBrushOpacity(stroke.brush));
+      }
+      this.chunkCursor = next;
+    }
+    if (!this.chunkCursor) this.nextIndex++;
+    return tiles.length > 0;
+  }
+
+  private rewind(index: number): void {
+    for (const tile of this.tiles) {
+      const mayHavePartialStroke = this.chunkCursor !== undefined && tile.nextIndex <= this.nextIndex;
+      tile.nextIndex = Math.max(tile.nextIndex, this.nextIndex);
+      tile.rewind(mayHavePartialStroke ? Math.min(index, this.nextIndex) : index);
+    }
+    this.nextIndex = Math.min(index, ...this.tiles.map((tile) => tile.nextIndex));
+    this.chunkCursor = undefined;
+    this.publishedCount = Math.min(this.publishedCount, index);
+  }
+
+  private publish(tiles: readonly Tile[]): void {
+    tiles.forEach((tile) => tile.publish());
+    this.publishedCount = Math.max(this.publishedCount, this.nextIndex);
+    this.lastPublishTime = performance.now();
+  }
+}

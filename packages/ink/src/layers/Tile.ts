@@ -1,0 +1,99 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { Bitmap, type BoundedMark } from '../raster/Bitmap';
+import type { Painter } from '../raster/Painter';
+import type { Region } from '../raster/Region';
+
+const MAX_CHECKPOINTS = 3;
+const MIN_STROKES_BETWEEN_CHECKPOINTS = 16;
+/** In a long bake, each checkpoint is this many times closer to the end of the list than the previous one. */
+const CHECKPOINT_DISTANCE_RATIO = 8;
+
+/** The tile's pixels after the first `strokeCount` strokes of its zone. */
+type Checkpoint = Readonly<{ strokeCount: number; image: SkImage }>;
+
+/** One square of a baked layer, with a few of its earlier states for undo. A tile without ink holds no memory. */
+export class Tile {
+  /** The published pixels. They stay on screen while the tile is repainted. */
+  image: SkImage | undefined;
+  /** Strokes before this index are painted or do not touch the tile. */
+  nextIndex = 0;
+
+  private bitmap: Bitmap | undefined;
+  private readonly checkpoints: Checkpoint[] = [];
+  /** One past the index of the last stroke that has ink in `bitmap`, and in `image`. */
+  private paintedCount = 0;
+  private publishedCount = 0;
+  private strokesSinceCheckpoint = 0;
+  private isDirty = false;
+
+  constructor(
+    private readonly painter: Painter,
+    readonly region: Region,
+  ) {}
+
+  /** True while a rewind has left the bitmap with fewer strokes than the published image. */
+  get isBehindImage(): boolean {
+    return this.paintedCount < this.publishedCount;
+  }
+
+  /** Paints a mark of the stroke at `index` in a list of `totalCount` strokes. */
+  drawMark(mark: BoundedMark, index: number, totalCount: number): void {
+    if (this.paintedCount <= index) {
+      this.saveCheckpointIfDue(index, totalCount);
+      this.paintedCount = index + 1;
+      this.strokesSinceCheckpoint++;
+    }
+    this.bitmap ??= new Bitmap(this.painter, this.region);
+    this.bitmap.drawMark(mark);
+    this.isDirty = true;
+  }
+
+  finishStroke(overlayOpacity: number): void {
+    this.bitmap?.mergeOverlay(overlayOpacity);
+  }
+
+  /** Removes the ink of all strokes from `index` on, by returning to the last checkpoint before them. */
+  rewind(index: number): void {
+    this.nextIndex = Math.min(this.nextIndex, index);
+    if (this.paintedCount <= index) return;
+    while ((this.checkpoints.at(-1)?.strokeCount ?? 0) > index) this.checkpoints.pop()?.image.dispose();
+    const checkpoint = this.checkpoints.at(-1);
+    this.bitmap?.dispose();
+    this.bitmap = checkpoint && new Bitmap(this.painter, this.region, checkpoint.image);
+    this.nextIndex = this.paintedCount = checkpoint?.strokeCount ?? 0;
+    this.strokesSinceCheckpoint = 0;
+    this.isDirty = true;
+  }
+
+  publish(): void {
+    if (!this.isDirty) return;
+    this.image?.dispose();
+    this.image = this.bitmap?.takeSnapshot();
+    this.publishedCount = this.paintedCount;
+    this.isDirty = false;
+  }
+
+  dispose(): void {
+    this.checkpoints.forEach(({ image }) => image.dispose());
+    this.image?.dispose();
+    this.bitmap?.dispose();
+  }
+
+  private saveCheckpointIfDue(index: number, totalCount: number): void {
+    if (!this.bitmap || this.strokesSinceCheckpoint < MIN_STROKES_BETWEEN_CHECKPOINTS) return;
+    const previousDistance = totalCount - (this.checkpoints.at(-1)?.strokeCount ?? 0);
+    if ((totalCount - index) * CHECKPOINT_DISTANCE_RATIO > previousDistance) return;
+    this.checkpoints.push({ strokeCount: this.paintedCount, image: this.bitmap.takeSnapshot() });
+    if (this.checkpoints.length > MAX_CHECKPOINTS) this.evictCheckpoint(totalCount);
+  }
+
+  /** Drops the checkpoint that leaves the smallest gap relative to its age, so that recent ones stay dense. */
+  private evictCheckpoint(totalCount: number): void {
+    const costs = this.checkpoints.slice(1).map((following, index) => {
+      const gap = following.strokeCount - (this.checkpoints[index - 1]?.strokeCount ?? 0);
+      return gap / (totalCount - following.strokeCount + MIN_STROKES_BETWEEN_CHECKPOINTS);
+    });
+    const [evicted] = this.checkpoints.splice(costs.indexOf(Math.min(...costs)), 1);
+    evicted?.image.dispose();
+  }
+}

@@ -1,0 +1,74 @@
+import { clamp } from '@halfsies/shared';
+import type { SkImage, SkShader } from '@shopify/react-native-skia';
+import { getRandom } from '../geometry/random';
+import type { SkiaApi } from '../types';
+import { ResourceCache } from './ResourceCache';
+import { BLEND_SOURCE_IN, FILTER_LINEAR, MIPMAP_NONE, TILE_CLAMP, TILE_REPEAT } from './skiaEnums';
+import { BYTES_PER_PIXEL, createImage, renderImage } from './surfaces';
+
+/** A dab's relative opacity at even steps from its center to its edge. */
+const DAB_PROFILE = [1, 0.97, 0.85, 0.67, 0.46, 0.27, 0.13, 0.04, 0];
+
+const GRAIN_SIZE = 96;
+const GRAIN_AREA = GRAIN_SIZE * GRAIN_SIZE;
+const GRAIN_CONTRAST = 3.2;
+
+/** The paper's height in [0, 1): per-pixel noise mixed with that of the neighbors, which clumps it into fibers. */
+function getPaperHeight(index: number): number {
+  const sample = (offset: number) => getRandom(0, (index + offset) % GRAIN_AREA);
+  return 0.5 * sample(0) + 0.25 * sample(1) + 0.25 * sample(GRAIN_SIZE);
+}
+
+/** The bitmaps that brushes paint with. A result is valid until the next call. */
+export class BrushTextures {
+  private readonly images = new ResourceCache<SkImage>();
+  private readonly shaders = new ResourceCache<SkShader>();
+
+  constructor(private readonly skia: SkiaApi) {}
+
+  getDab(color: string, opacity: number, diameter: number): SkImage {
+    const { skia } = this;
+    return this.images.getOrCreate(`dab ${color} ${opacity} ${diameter}`, diameter * diameter, () =>
+      renderImage(skia, { width: diameter, height: diameter }, (canvas) => {
+        const [red = 0, green = 0, blue = 0] = skia.Color(color);
+        const colors = DAB_PROFILE.map((level) => Float32Array.of(red, green, blue, level * opacity));
+        const radius = diameter / 2;
+        const shader = skia.Shader.MakeRadialGradient({ x: radius, y: radius }, radius, colors, null, TILE_CLAMP);
+        const paint = skia.Paint();
+        paint.setShader(shader);
+        canvas.drawPaint(paint);
+        paint.dispose();
+        shader.dispose();
+      }),
+    );
+  }
+
+  /** A repeating texture in which about the fraction `coverage` of the paper takes the color. */
+  getGrain(color: string, coverage: number): SkShader {
+    return this.shaders.getOrCreate(`${color} ${coverage}`, GRAIN_AREA, () => {
+      const image = renderImage(this.skia, { width: GRAIN_SIZE, height: GRAIN_SIZE }, (canvas) => {
+        canvas.drawImage(this.getGrainMask(coverage), 0, 0);
+        canvas.drawColor(this.skia.Color(color), BLEND_SOURCE_IN);
+      });
+      const shader = image.makeShaderOptions(TILE_REPEAT, TILE_REPEAT, FILTER_LINEAR, MIPMAP_NONE);
+      image.dispose();
+      return shader;
+    });
+  }
+
+  dispose(): void {
+    this.images.dispose();
+    this.shaders.dispose();
+  }
+
+  private getGrainMask(coverage: number): SkImage {
+    return this.images.getOrCreate(`grain ${coverage}`, GRAIN_AREA, () => {
+      const data = new Uint8Array(GRAIN_AREA * BYTES_PER_PIXEL);
+      for (let index = 0; index < GRAIN_AREA; index++) {
+        const alpha = clamp(0.5 + (coverage - getPaperHeight(index) - 0.1) * GRAIN_CONTRAST, 0, 1);
+        data[index * BYTES_PER_PIXEL + 3] = Math.round(255 * alpha);
+      }
+      return createImage(this.skia, { width: GRAIN_SIZE, height: GRAIN_SIZE, data });
+    });
+  }
+}

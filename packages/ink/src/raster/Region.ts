@@ -1,0 +1,13 @@
+import type { Rect } from '@halfsies/shared';
+
+/** The part `rect` of the canvas as a bitmap of `width` by `height`, at `scale` bitmap pixels per canvas pixel. */
+export type Region = Readonly<{ rect: Rect; scale: number; width: number; height: number }>;
+
+/** The whole pixels of `region` that `bounds`, in canvas coordinates, touches. */
+export function getPixelRect({ rect, scale, width, height }: Region, bounds: Rect): Rect {
+  const x = Math.max(0, Math.floor((bounds.x - rect.x) * scale));
+  const y = Math.max(0, Math.floor((bounds.y - rect.y) * scale));
+  const right = Math.min(width, Math.ceil((bounds.x + bounds.width - rect.x) * scale));
+  const bottom = Math.min(height, Math.ceil((bounds.y + bounds.height - rect.y) * scale));
+  return { x, y, width: right - x, height: bottom - y };
+}
