@@ -45,18 +45,22 @@ export class RoomCopy {
   /** Must complete before any other method is called. */
   async loadFromDisk(): Promise<void> {
     this.room = ROOM_FORMAT.parse(await this.storage.readItem(getRoomKeys(this.code).room));
-    this.log = this.createLog();
-    const { strokes, cursor } = await this.log.readStrokes();
+    const { strokes, cursor } = await this.log.readStrokes(this.room?.seat ?? null);
     this.strokes = strokes;
     this.cursor = this.savedCursor = cursor;
     this.latestRev = Math.max(cursor, this.room?.rev ?? 0);
   }
 
+  /** True unless the copy is known to be of another seat. */
+  matchesSeat(seat: string): boolean {
+    return this.room === null || this.room.seat === seat;
+  }
+
   /** A new seat clears the copy, because each stroke's `mine` is relative to the seat. */
   applyRoom(room: Room): void {
-    if (room.seat !== this.room?.seat) {
-      void this.clear(room);
+    if (!this.matchesSeat(room.seat)) {
       this.events.emit('newSeat', room.seat);
+      void this.clear();
     }
     this.room = room;
     void this.storage.writeItem(getRoomKeys(this.code).room, ROOM_FORMAT.serialize(room));
@@ -81,10 +85,10 @@ export class RoomCopy {
   }
 
   /** Deletes everything that is stored under the room's keys. */
-  clear(nextRoom: Room | null = null): Promise<void> {
+  clear(): Promise<void> {
     const strokeIds = [...this.strokes.keys()];
     const deletion = this.storage.deleteByPrefix(getRoomKeys(this.code).prefix);
-    this.room = nextRoom;
+    this.room = null;
     this.log = this.createLog();
     this.strokes.clear();
     this.unsavedStrokeIds.clear();
@@ -118,11 +122,11 @@ export class RoomCopy {
     this.isSaveQueued = false;
     this.unsavedStrokeIds.clear();
     this.savedCursor = cursor;
-    if (strokes.length > 0 || cursor > savedCursor) await this.log.appendSegment([savedCursor, cursor], strokes);
+    if (strokes.length === 0 && cursor === savedCursor) return;
+    await this.log.appendSegment(this.room?.seat ?? null, [savedCursor, cursor], strokes);
   }
 
   private createLog(): SegmentLog {
-    const { segmentPrefix } = getRoomKeys(this.code);
-    return new SegmentLog(this.storage, this.createUuid, segmentPrefix, this.room?.seat ?? null);
+    return new SegmentLog(this.storage, this.createUuid, getRoomKeys(this.code).segmentPrefix);
   }
 }

@@ -26,15 +26,14 @@ export class SegmentLog {
     private readonly storage: DeviceStorage,
     private readonly createUuid: () => string,
     private readonly keyPrefix: string,
-    private readonly seat: string | null,
   ) {}
 
   /** Merges the segments of `seat`, and deletes those that are unreadable or belong to another seat. */
-  async readStrokes(): Promise<{ strokes: Map<string, Stroke>; cursor: number }> {
+  async readStrokes(seat: string | null): Promise<{ strokes: Map<string, Stroke>; cursor: number }> {
     const segments: Segment[] = [];
     for (const [key, text] of (await this.storage.readEntries(this.keyPrefix)) ?? []) {
       const segment = SEGMENT_FORMAT.parse(text);
-      if (segment?.seat === this.seat) segments.push({ ...segment, key });
+      if (segment && (segment.seat ?? seat) === seat) segments.push({ ...segment, key });
       else void this.storage.writeItem(key, null);
     }
     const { strokes, revRanges } = mergeSegments(segments);
@@ -48,7 +47,7 @@ export class SegmentLog {
     return { strokes, cursor: findContiguousRev(revRanges) };
   }
 
-  async appendSegment(revRange: RevRange, strokes: Stroke[]): Promise<void> {
+  async appendSegment(seat: string | null, revRange: RevRange, strokes: Stroke[]): Promise<void> {
     const segment: Segment = { key: this.keyPrefix + this.createUuid(), revRanges: [revRange], strokes };
     const candidates = [...this.smallSegments, segment];
     if (candidates.length >= MAX_SMALL_SEGMENTS || estimateBytes(candidates) >= FULL_SEGMENT_BYTES) {
@@ -61,7 +60,7 @@ export class SegmentLog {
     if (estimateBytes([segment]) < FULL_SEGMENT_BYTES) this.smallSegments.push(segment);
 
     const { key, ...content } = segment;
-    await this.storage.writeItem(key, SEGMENT_FORMAT.serialize({ seat: this.seat, ...content }));
+    await this.storage.writeItem(key, SEGMENT_FORMAT.serialize({ seat, ...content }));
   }
 }
 

@@ -9,7 +9,9 @@ import { Timer } from '../timer';
 import type { LiveStroke } from '../types';
 import { GrowingStroke } from './growingStroke';
 
-type Listeners = {
+type Options = {
+  /** True for a stroke drawn on this device, which the server may still hold as live on the previous transport. */
+  isLocal: (strokeId: string) => boolean;
   /** A stroke started, stalled, resumed or was removed. */
   onStrokeChange: (strokeId: string) => void;
   onPointsChange: () => void;
@@ -27,7 +29,7 @@ type RemoteStroke = {
 export class RemoteStrokes {
   private readonly remoteStrokes = new Map<string, RemoteStroke>();
 
-  constructor(private readonly listeners: Listeners) {}
+  constructor(private readonly options: Options) {}
 
   getStrokes(): LiveStroke[] {
     return Array.from(this.remoteStrokes.values(), ({ stroke }) => stroke);
@@ -35,12 +37,13 @@ export class RemoteStrokes {
 
   /** Replaces a live stroke with the same id: a start is repeated, with all points so far, after a reconnect. */
   startStroke(content: StrokeContent, storedRev: number | undefined): void {
+    if (this.options.isLocal(content.id)) return;
     const remote = { stroke: new GrowingStroke(content), storedRev, stallTimer: new Timer(), isStale: false };
     remote.stroke.appendBatch(content.points);
     this.deleteStroke(content.id);
     this.remoteStrokes.set(content.id, remote);
     this.restartStallTimer(remote);
-    this.listeners.onStrokeChange(content.id);
+    this.options.onStrokeChange(content.id);
   }
 
   /** Ignores a batch that follows a lost one; the stroke's end carries every point. */
@@ -55,14 +58,14 @@ export class RemoteStrokes {
     this.restartStallTimer(remote);
     if (stroke.isStalled) {
       stroke.isStalled = false;
-      this.listeners.onStrokeChange(id);
+      this.options.onStrokeChange(id);
     } else {
-      this.listeners.onPointsChange();
+      this.options.onPointsChange();
     }
   }
 
   cancelStroke(strokeId: string): void {
-    if (this.deleteStroke(strokeId)) this.listeners.onStrokeChange(strokeId);
+    if (this.deleteStroke(strokeId)) this.options.onStrokeChange(strokeId);
   }
 
   /** Removes the strokes that `storedStrokes` supersede. Notifies nobody, so the caller publishes both in one step. */
@@ -99,7 +102,7 @@ export class RemoteStrokes {
   private restartStallTimer({ stroke, stallTimer }: RemoteStroke): void {
     stallTimer.start(STROKE_STALL_TIMEOUT_MS, () => {
       stroke.isStalled = true;
-      this.listeners.onStrokeChange(stroke.content.id);
+      this.options.onStrokeChange(stroke.content.id);
     });
   }
 }

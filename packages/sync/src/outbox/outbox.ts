@@ -24,7 +24,8 @@ export class Outbox {
   private entries = new Set<OutboxEntry>();
   private readonly entriesByStrokeId = new Map<string, OutboxEntry[]>();
   private readonly seenKeys = new Set<string>();
-  private readonly undeletedKeys: string[] = [];
+  /** Entries whose last write or deletion failed. */
+  private readonly unsavedEntries: OutboxEntry[] = [];
   private lastSequence = 0;
 
   constructor(
@@ -48,12 +49,10 @@ export class Outbox {
   addChange(seat: string, change: Change): void {
     // The clock orders entries across tabs; `lastSequence` keeps the order if the clock is set back.
     const sequence = Math.max(Date.now(), this.lastSequence + 1);
-    const record = { sequence, seat, createdAt: new Date().toISOString(), change };
-    const entry = { ...record, key: OUTBOX_KEY_PREFIX + this.createUuid(), isStored: false };
-    void this.storage.writeItem(entry.key, OUTBOX_FORMAT.serialize(record)).then((isStored) => {
-      entry.isStored = isStored;
-    });
+    const key = OUTBOX_KEY_PREFIX + this.createUuid();
+    const entry = { sequence, seat, createdAt: new Date().toISOString(), change, key, isStored: false };
     this.indexEntry(entry);
+    this.saveEntry(entry);
     this.events.emit('change', change.payload);
   }
 
@@ -63,8 +62,7 @@ export class Outbox {
     const remainingEntries = this.getStrokeEntries(payload.id).filter((other) => other !== entry);
     if (remainingEntries.length > 0) this.entriesByStrokeId.set(payload.id, remainingEntries);
     else this.entriesByStrokeId.delete(payload.id);
-    // Failed deletions are retried first: an undo left on disk without its redo would hide the stroke after a restart.
-    for (const key of [...this.undeletedKeys.splice(0), entry.key]) void this.deleteKey(key);
+    this.saveEntry(entry);
     this.events.emit('change', payload);
   }
 
@@ -94,7 +92,7 @@ export class Outbox {
     this.seenKeys.add(key);
     if (!OUTBOX_FORMAT.isNewerVersion(text)) {
       this.onError(UNREADABLE_ENTRY_ERROR);
-      void this.deleteKey(key);
+      void this.storage.writeItem(key, null);
     }
     return null;
   }
@@ -107,8 +105,17 @@ export class Outbox {
     this.lastSequence = Math.max(this.lastSequence, entry.sequence);
   }
 
-  private async deleteKey(key: string): Promise<void> {
-    if (!(await this.storage.writeItem(key, null))) this.undeletedKeys.push(key);
+  /** Retries earlier failures in the same transaction: an undo on disk without its redo would hide the stroke. */
+  private saveEntry(entry: OutboxEntry): void {
+    for (const unsavedEntry of new Set(this.unsavedEntries.splice(0)).add(entry)) void this.writeEntry(unsavedEntry);
+  }
+
+  /** Stores `entry` if it is in the outbox, and deletes it from the disk otherwise. */
+  private async writeEntry(entry: OutboxEntry): Promise<void> {
+    const { sequence, seat, createdAt, change } = entry;
+    const text = this.entries.has(entry) ? OUTBOX_FORMAT.serialize({ sequence, seat, createdAt, change }) : null;
+    if (await this.storage.writeItem(entry.key, text)) entry.isStored = text !== null;
+    else this.unsavedEntries.push(entry);
   }
 }
 

@@ -44,7 +44,7 @@ export class Picture {
 
   updateStroke(strokeId: string): void {
     const previous = this.resolvedStrokes.get(strokeId);
-    const pendingEntries = this.outbox.getStrokeEntries(strokeId).filter(({ seat }) => this.isCurrentSeat(seat));
+    const pendingEntries = this.outbox.getStrokeEntries(strokeId).filter(({ seat }) => this.copy.matchesSeat(seat));
     const next = this.isLive(strokeId) ? null : resolveStroke(this.copy.strokes.get(strokeId), pendingEntries);
 
     // A stroke's content only ever changes by gaining points.
@@ -61,10 +61,6 @@ export class Picture {
     }
     if (previous?.isVisible) this.zones[previous.stroke.zone].paintList.removeStroke(previous.stroke, previous.order);
     if (next?.isVisible) this.zones[next.stroke.zone].paintList.insertStroke(next.stroke, next.order);
-  }
-
-  private isCurrentSeat(seat: string): boolean {
-    return this.copy.room === null || this.copy.room.seat === seat;
   }
 
   private addToTotals({ stroke }: ResolvedStroke, sign: 1 | -1): void {

@@ -31,16 +31,17 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
   const { outbox, sender } = options;
   const liveEvents = createNanoEvents<{ change: () => void }>();
   const subscriptions: (() => void)[] = [];
+  const localStrokeIds = new Set<string>();
   let liveStrokes: readonly LiveStroke[] = [];
   let writer: LocalStrokeWriter | null = null;
   let isHydrated = false;
   let isClosed = false;
 
-  const liveListeners = {
-    onStrokeChange: (strokeId: string) => publishChanges([strokeId]),
+  const remoteStrokes = new RemoteStrokes({
+    isLocal: (strokeId) => localStrokeIds.has(strokeId) || outbox.getStrokeEntries(strokeId).length > 0,
+    onStrokeChange: (strokeId) => publishChanges([strokeId]),
     onPointsChange: () => liveEvents.emit('change'),
-  };
-  const remoteStrokes = new RemoteStrokes(liveListeners);
+  });
   const picture = new Picture(copy, outbox, (strokeId) => liveStrokes.some(({ content }) => content.id === strokeId));
   const history = new UndoHistory(copy.code, picture, outbox, options.storage);
   const watcher = new RoomWatcher({
@@ -112,9 +113,13 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
     }
     writer = createStrokeWriter(room, style, {
       ...options,
-      ...liveListeners,
       // The server stores a live stroke if the connection drops, so it must not overtake the outbox.
       canStream: () => watcher.isJoined && sender.hasSentAllEntries(),
+      onStrokeChange(strokeId) {
+        localStrokeIds.add(strokeId);
+        publishChanges([strokeId]);
+      },
+      onPointsChange: () => liveEvents.emit('change'),
       onFinish: () => history.clearRedoStack(),
     });
     writer.addPoint(x, y, 0);
