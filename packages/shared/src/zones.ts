@@ -1,10 +1,12 @@
-import { CANVAS_HEIGHT, ZONE_WIDTH, type ZONES } from './constants';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, ZONE_WIDTH, type ZONES } from './constants';
 
 export type Zone = (typeof ZONES)[number];
 export type Rect = Readonly<{ x: number; y: number; width: number; height: number }>;
 
 export const HOST_ZONE = 'left' satisfies Zone;
 export const GUEST_ZONE = 'right' satisfies Zone;
+
+export const CANVAS_RECT: Rect = { x: 0, y: 0, width: CANVAS_WIDTH, height: CANVAS_HEIGHT };
 
 export const ZONE_RECTS: Readonly<Record<Zone, Rect>> = {
   left: { x: 0, y: 0, width: ZONE_WIDTH, height: CANVAS_HEIGHT },

@@ -1,0 +1,2 @@
+export { STABILIZER_LEVELS, type StabilizerLevel } from './stabilizer';
+export { StrokeTracer } from './StrokeTracer';

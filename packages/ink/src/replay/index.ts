@@ -1,0 +1,1 @@
+export { createReplayTimeline, type ReplayTimeline } from './createReplayTimeline';
