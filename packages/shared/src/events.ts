@@ -13,7 +13,14 @@ import {
   type StrokeReference,
 } from './schemas/stroke';
 
-export const socketAuthSchema = z.object({ token: z.string().min(1) });
+export const socketAuthSchema = z.object({
+  token: z.string().min(1),
+  /**
+   * A random id that one running app keeps across its reconnects. The server then closes that app's previous socket,
+   * so that events delayed on a half-open link cannot arrive after the resent ones.
+   */
+  instanceId: z.string().max(64).optional(),
+});
 
 /** The payload schema of each event that a device sends. */
 export const DEVICE_EVENT_SCHEMAS = {

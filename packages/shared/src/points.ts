@@ -9,6 +9,8 @@ export type EncodedPoints = readonly number[];
 
 export const VALUES_PER_POINT = 3;
 
+const MAX_POINT_TIME_MS = 2 ** 31 - 1;
+
 export function countPoints(points: EncodedPoints): number {
   return points.length / VALUES_PER_POINT;
 }
@@ -53,11 +55,14 @@ export class PointEncoder {
   }
 }
 
+/** Also clamps the times, so that every delta of the result, and of results joined together, is a 32-bit integer. */
 export function clampPointsToZone(points: EncodedPoints, zone: Zone): number[] {
   const rect = ZONE_RECTS[zone];
   const maxX = rect.x + rect.width - 1;
   const maxY = rect.y + rect.height - 1;
   const encoder = new PointEncoder();
-  forEachPoint(points, (x, y, time) => encoder.appendPoint(clamp(x, rect.x, maxX), clamp(y, rect.y, maxY), time));
+  forEachPoint(points, (x, y, time) =>
+    encoder.appendPoint(clamp(x, rect.x, maxX), clamp(y, rect.y, maxY), clamp(time, 0, MAX_POINT_TIME_MS)),
+  );
   return encoder.points;
 }

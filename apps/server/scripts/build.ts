@@ -1,0 +1,3 @@
+import { bundleServer } from './bundle';
+
+await bundleServer('apps/server/src/main.ts', 'apps/server/dist/main.js');

@@ -1,0 +1,52 @@
+import Fastify from 'fastify';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import type { JWTVerifyGetKey } from 'jose';
+import type { Config } from './config';
+import { getDatabaseName } from './db/client';
+import { openDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import type { Logger } from './lib/logger';
+import { createMetrics } from './lib/metrics';
+import { connectRedis } from './lib/redis';
+import { registerRoutes } from './routes';
+import { sendError } from './routes/errorHandler';
+import type { App } from './routes/types';
+import { endAllPresenceLeases } from './services/presence';
+import { attachSocketServer } from './socket/server';
+
+const MAX_BODY_BYTES = 16 * 1024;
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** What an entry point supplies. */
+export type Services = { googleKeySet: JWTVerifyGetKey; logger: Logger };
+
+/** Migrates the database and builds the HTTP and socket server. `app.close()` drains and releases everything. */
+export async function createApp(config: Config, { googleKeySet, logger }: Services): Promise<App> {
+  await migrateDatabase(config.DATABASE_URL);
+  const db = openDatabase(config.DATABASE_URL, logger);
+  // Deployments with different database names can share one Redis.
+  const keyPrefix = `halfsies:${getDatabaseName(config.DATABASE_URL)}:`;
+  const redis = config.REDIS_URL ? await connectRedis(config.REDIS_URL, keyPrefix, logger) : undefined;
+  if (!redis) await endAllPresenceLeases(db);
+
+  const app = Fastify({
+    loggerInstance: logger,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+    frameworkErrors: sendError,
+    return503OnClosing: false,
+  }).withTypeProvider<ZodTypeProvider>();
+  const metrics = createMetrics();
+  const { notifier, drainSockets } = attachSocketServer(app.server, { db, redis, logger, metrics });
+
+  app.addHook('preClose', drainSockets);
+  app.addHook('onClose', async () => {
+    await db.$client.end();
+    redis?.publisher.disconnect();
+    redis?.subscriber.disconnect();
+  });
+
+  await registerRoutes(app, { config, db, redis, googleKeySet, metrics, notifier });
+  return app;
+}

@@ -1,0 +1,35 @@
+import { findValidTokenHashes, type Session } from '../../auth/sessions';
+import { runTransaction, type Database } from '../../db/database';
+import { RequestError } from '../../lib/errors';
+import { loadLockedRooms, saveLockedRooms } from './repository';
+import { applyStrokeChange } from './rules';
+import type { ChangeResult, StrokeChange } from './types';
+
+export type ChangeRequest = { session: Session; change: StrokeChange };
+
+/** Applies `requests` in order in one transaction. A refusal is that request's outcome and affects no other. */
+export function commitChanges<Request extends ChangeRequest>(
+  db: Database,
+  requests: Request[],
+): Promise<Map<Request, ChangeResult | RequestError>> {
+  const changes = requests.map((request) => request.change);
+  const sessions = requests.map((request) => request.session);
+
+  return runTransaction(db, async (tx) => {
+    const rooms = await loadLockedRooms(tx, changes);
+    const validTokenHashes = await findValidTokenHashes(tx, sessions);
+    const outcomes = new Map<Request, ChangeResult | RequestError>();
+    for (const request of requests) {
+      const { session, change } = request;
+      try {
+        if (!validTokenHashes.has(session.tokenHash)) throw new RequestError('unauthorized');
+        outcomes.set(request, applyStrokeChange(rooms.get(change.code), session.userId, change));
+      } catch (error) {
+        if (!(error instanceof RequestError)) throw error;
+        outcomes.set(request, error);
+      }
+    }
+    await saveLockedRooms(tx, rooms.values());
+    return outcomes;
+  });
+}

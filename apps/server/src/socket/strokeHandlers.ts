@@ -1,0 +1,113 @@
+import {
+  clampPointsToZone,
+  type DeviceEventResults,
+  type Draft,
+  type StatusChange,
+  type StrokeReference,
+} from '@halfsies/shared';
+import { RequestError } from '../lib/errors';
+import type { StrokeChange, StrokeRecord } from '../services/strokes/types';
+import { getRoomChannel, getSeatChannel } from './channels';
+import type { Connection } from './connection';
+import type { SocketContext } from './context';
+import type { DeviceSocket } from './types';
+
+function getStoredFields({ rev, order, seq, status, createdAt }: StrokeRecord): DeviceEventResults['stroke:end'] {
+  return { rev, order, seq, status, createdAt: createdAt.toISOString() };
+}
+
+function broadcastChange(sender: DeviceSocket, change: StrokeChange, record: StrokeRecord): void {
+  const { code, id } = change;
+  const roomChannel = getRoomChannel(code);
+  if (change.type !== 'draft') {
+    const status = change.type === 'cancel' ? 'undone' : change.status;
+    sender.to(roomChannel).emit('stroke:status', { code, id, status, rev: record.rev });
+    return;
+  }
+
+  const { zone, brush, color, size, opacity, seed, points } = change;
+  const stroke = { code, id, zone, brush, color, size, opacity, seed, points, ...getStoredFields(record) };
+  const seatChannel = getSeatChannel(record.seatId);
+  sender
+    .to(roomChannel)
+    .except(seatChannel)
+    .emit('stroke:end', { ...stroke, mine: false });
+  sender.to(seatChannel).emit('stroke:end', { ...stroke, mine: true });
+}
+
+/** Commits `change` and, unless it was a repeat, broadcasts it. Returns the stored stroke, if there is one. */
+async function storeChange(
+  context: SocketContext,
+  connection: Connection,
+  change: StrokeChange,
+): Promise<StrokeRecord | null> {
+  const { stroke, isChanged } = await context.writer.submitChange(connection, change);
+  if (!stroke || !isChanged) return stroke;
+
+  context.metrics.storedChanges.inc();
+  broadcastChange(connection.socket, change, stroke);
+  for (const { watch } of context.registry.getWatchers(change.code)) {
+    if (watch?.deliveredRev === stroke.rev - 1) watch.deliveredRev = stroke.rev;
+  }
+  return stroke;
+}
+
+function requireStroke(stroke: StrokeRecord | null): StrokeRecord {
+  if (!stroke) throw new RequestError('stroke_not_found');
+  return stroke;
+}
+
+/** Stores a change that supersedes a live stroke. On failure, the other devices are told to drop their live copy. */
+async function settleLiveStroke(
+  context: SocketContext,
+  connection: Connection,
+  change: StrokeChange,
+): Promise<StrokeRecord | null> {
+  const { relay, notifier } = context;
+  const { userId } = connection.session;
+  relay.assertNotDrawnByOtherUser(userId, change);
+  const wasLive = relay.discardStroke(userId, change);
+  // Otherwise a half-open socket on another process would store a part of the cancelled stroke when it times out.
+  if (!wasLive && change.type === 'cancel') notifier.discardRemoteLiveStroke(userId, change);
+  try {
+    return await storeChange(context, connection, change);
+  } catch (error) {
+    if (wasLive) relay.broadcastCancel(connection, change);
+    throw error;
+  }
+}
+
+export async function endStroke(context: SocketContext, connection: Connection, draft: Draft) {
+  const points = clampPointsToZone(draft.points, draft.zone);
+  const stroke = await settleLiveStroke(context, connection, { ...draft, points, type: 'draft', isPartial: false });
+  return getStoredFields(requireStroke(stroke));
+}
+
+export async function cancelStroke(context: SocketContext, connection: Connection, reference: StrokeReference) {
+  const stroke = await settleLiveStroke(context, connection, { ...reference, type: 'cancel' });
+  if (stroke && !stroke.isPartial) return {};
+  context.relay.broadcastCancel(connection, reference);
+  return { rev: stroke?.rev };
+}
+
+export async function changeStrokeStatus(context: SocketContext, connection: Connection, change: StatusChange) {
+  const stroke = await storeChange(context, connection, { ...change, type: 'status' });
+  return { rev: requireStroke(stroke).rev };
+}
+
+/** Stores what has arrived of the connection's live strokes, or drops them if the connection was aborted. */
+export function releaseLiveStrokes(context: SocketContext, connection: Connection): void {
+  const { relay, logger } = context;
+  const seat = connection.watch?.seat.id;
+  for (const draft of relay.takeStrokes(connection)) {
+    // After an abort, a stored part would overtake the earlier changes that the device is about to resend.
+    if (connection.isAborted) {
+      relay.broadcastCancel(connection, draft);
+      continue;
+    }
+    storeChange(context, connection, { ...draft, seat, type: 'draft', isPartial: true }).catch((error: unknown) => {
+      relay.broadcastCancel(connection, draft);
+      logger.warn({ err: error }, 'Failed to store a partial stroke');
+    });
+  }
+}
