@@ -1,0 +1,5 @@
+export function getServerUrl(): string {
+  const url = process.env.EXPO_PUBLIC_API_URL;
+  if (!url) throw new Error('EXPO_PUBLIC_API_URL was not set when this bundle was built');
+  return new URL(url).origin;
+}

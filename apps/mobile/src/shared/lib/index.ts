@@ -1,0 +1,16 @@
+export * from './accountStorage';
+export * from './createFrameLoop';
+export * from './createRequiredContext';
+export * from './encodePng';
+export type * from './imageFile';
+export * from './imageOutput';
+export * from './loadSkia';
+export * from './navigation';
+export * from './recordPicture';
+export * from './renderPicture';
+export * from './renderPreviewUri';
+export * from './roomMembers';
+export * from './secureStorage';
+export * from './shareText';
+export * from './skiaContext';
+export * from './useKeyBindings';

@@ -1,0 +1,42 @@
+import {
+  createPictureRenderer,
+  type PictureRenderer,
+  type Pixels,
+  type SkiaApi,
+  type ZoneStrokes,
+} from '@halfsies/ink';
+
+/** Cancellation and progress (0 to 1) of a long job. */
+export type JobOptions = { signal: AbortSignal; onProgress?: (fraction: number) => void };
+
+const SLICE_BUDGET_MS = 30;
+
+/** Lets the screen handle input and paint, then throws if `signal` was aborted meanwhile. */
+export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, 0));
+  if (signal.aborted) throw new Error('The job was aborted');
+}
+
+export async function rasterizeInSlices(renderer: PictureRenderer, { signal, onProgress }: JobOptions): Promise<void> {
+  while (renderer.rasterize(SLICE_BUDGET_MS)) {
+    onProgress?.(renderer.getProgress());
+    await yieldToEventLoop(signal);
+  }
+}
+
+/** Draws the whole canvas from its strokes at `scale`, without blocking the screen. */
+export async function renderPicture(
+  skia: SkiaApi,
+  strokes: ZoneStrokes,
+  scale: number,
+  options: JobOptions,
+): Promise<Pixels> {
+  const renderer = createPictureRenderer(skia, scale);
+  try {
+    renderer.setStrokes(strokes, []);
+    await rasterizeInSlices(renderer, options);
+    return renderer.readPixels();
+  } finally {
+    renderer.dispose();
+  }
+}

@@ -1,0 +1,15 @@
+import type { SkiaApi, ZoneStrokes } from '@halfsies/ink';
+import { fromByteArray } from 'base64-js';
+import { encodePng } from './encodePng';
+import { renderPicture, type JobOptions } from './renderPicture';
+
+/** A small picture of the canvas as a data URI for `Image`. */
+export async function renderPreviewUri(
+  skia: SkiaApi,
+  strokes: ZoneStrokes,
+  scale: number,
+  options: JobOptions,
+): Promise<string> {
+  const bytes = await encodePng(await renderPicture(skia, strokes, scale, options));
+  return `data:image/png;base64,${fromByteArray(bytes)}`;
+}

@@ -1,0 +1,4 @@
+import type { StateStorage } from 'zustand/middleware';
+
+/** A browser has no keychain; the server's content security policy keeps foreign scripts out. */
+export const secureStorage: StateStorage = window.localStorage;

@@ -1,0 +1,30 @@
+import { CANVAS_HEIGHT, CANVAS_WIDTH } from '@halfsies/shared';
+import { View } from 'dripsy';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, type ViewProps } from 'react-native';
+
+type Props = { label: string; onLayout?: ViewProps['onLayout']; children: ReactNode };
+
+const ASPECT_RATIO = CANVAS_WIDTH / CANVAS_HEIGHT;
+
+/** Leaves room for a sheet's controls on a phone held sideways. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.38;
+
+/** A box in the shape of the whole canvas. */
+export function PictureBox({ label, onLayout, children }: Props) {
+  const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION * ASPECT_RATIO;
+  return (
+    <View sx={{ width: '100%', maxWidth, alignSelf: 'center' }}>
+      <View
+        accessible
+        role="img"
+        aria-label={label}
+        onLayout={onLayout}
+        variant="layout.center"
+        sx={{ aspectRatio: ASPECT_RATIO, backgroundColor: 'raised' }}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
