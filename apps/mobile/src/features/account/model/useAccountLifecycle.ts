@@ -1,0 +1,69 @@
+import { strokePageSchema } from '@halfsies/shared';
+import { createSyncClient, type SyncClient } from '@halfsies/sync';
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { queryClient, useRequest } from '#shared/api';
+import { createAccountStorage } from '#shared/lib';
+import { discardSession, loadPreferences, showNotice, useServices, type Account } from '#shared/model';
+
+const ACCOUNT_QUERIES = { queryKey: ['account'] };
+
+/** Resyncs and refetches whenever the device may have missed something. Returns a function that unsubscribes. */
+function watchConnectivity(sync: SyncClient, token: string): () => void {
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active') return;
+    sync.resync();
+    void queryClient.invalidateQueries(ACCOUNT_QUERIES);
+  });
+  const unsubscribeFromNetwork = NetInfo.addEventListener(() => sync.resync());
+  const unsubscribeFromSync = sync.state.subscribe(({ connectionStatus }, previous) => {
+    if (connectionStatus === 'unauthorized') discardSession(token);
+    const hasReconnected = connectionStatus === 'connected' && previous.connectionStatus === 'disconnected';
+    if (hasReconnected) void queryClient.invalidateQueries(ACCOUNT_QUERIES);
+  });
+  return () => {
+    appStateSubscription.remove();
+    unsubscribeFromNetwork();
+    unsubscribeFromSync();
+  };
+}
+
+/** Opens the account's storage and connection while mounted. Returns null until its preferences are loaded. */
+export function useAccountLifecycle(userId: string, token: string): Account | null {
+  const { createConnection } = useServices();
+  const request = useRequest();
+  const [account, setAccount] = useState<Account | null>(null);
+
+  useEffect(() => {
+    const storage = createAccountStorage(userId);
+    const sync = createSyncClient({
+      storage,
+      connection: createConnection(token),
+      createUuid: randomUUID,
+      onError: ({ message }) => showNotice(message, 'error'),
+      fetchStrokePage: (code, afterRev) =>
+        queryClient.query({
+          queryKey: ['account', 'strokes', code, afterRev],
+          queryFn: () =>
+            request({
+              method: 'GET',
+              path: `/rooms/${code}/strokes?after=${afterRev}`,
+              responseSchema: strokePageSchema,
+            }),
+          gcTime: 0,
+        }),
+    });
+    const stopWatching = watchConnectivity(sync, token);
+    void loadPreferences(userId).then(() => setAccount({ token, storage, sync }));
+
+    return () => {
+      stopWatching();
+      void sync.close();
+      queryClient.removeQueries(ACCOUNT_QUERIES);
+    };
+  }, [userId, token, createConnection, request]);
+
+  return account;
+}
