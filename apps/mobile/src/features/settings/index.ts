@@ -1,0 +1,2 @@
+export { PrivacyScreen } from './ui/PrivacyScreen';
+export { SettingsScreen } from './ui/SettingsScreen';
