@@ -1,0 +1,2 @@
+export { useCrashReporting } from './model/useCrashReporting';
+export { CrashScreen } from './ui/CrashScreen';

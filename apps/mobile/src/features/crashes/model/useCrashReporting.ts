@@ -1,0 +1,36 @@
+import * as Sentry from '@sentry/react-native';
+import { useEffect } from 'react';
+import { useDeviceStore, usePreferencesStore, useServices, useSessionStore } from '#shared/model';
+import { scrubReport } from '../lib/scrubReport';
+
+function listSecrets(): string[] {
+  const { session } = useSessionStore.getState();
+  const partnerNames = usePreferencesStore.getState().recentRooms.map((room) => room.partnerName);
+  const secrets = [session?.token, session?.user.id, session?.user.displayName, ...partnerNames];
+  return secrets.filter((secret) => typeof secret === 'string');
+}
+
+/** Runs Sentry while a DSN is set and the user allows it. `isSettingLoaded` keeps it from starting before that is known. */
+export function useCrashReporting(isSettingLoaded: boolean): void {
+  const { sentryDsn } = useServices();
+  const isEnabled = useDeviceStore((state) => state.isCrashReportingEnabled);
+
+  useEffect(() => {
+    if (!sentryDsn || !isSettingLoaded) return;
+    // Not an effect cleanup: a crash unmounts this hook's component before it is reported.
+    if (!isEnabled) {
+      void Sentry.close();
+      return;
+    }
+    Sentry.init({
+      dsn: sentryDsn,
+      sendDefaultPii: false,
+      // Breadcrumbs hold request addresses, and with them room codes. This also covers native crash reports.
+      maxBreadcrumbs: 0,
+      enableAutoSessionTracking: false,
+      enableCaptureFailedRequests: false,
+      sendClientReports: false,
+      beforeSend: (event) => scrubReport(event, listSecrets()),
+    });
+  }, [sentryDsn, isSettingLoaded, isEnabled]);
+}
