@@ -1,0 +1,46 @@
+import type { RecentRoom } from '@halfsies/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import pLimit from 'p-limit';
+import { queryClient, skiaQuery } from '#shared/api';
+import { renderPreviewUri, yieldToEventLoop } from '#shared/lib';
+import { useAccount, type Account } from '#shared/model';
+import { readThumbnail, writeThumbnail } from '../model/thumbnailStorage';
+
+const THUMBNAIL_SCALE = 0.15;
+
+// One room's strokes in memory at a time.
+const runExclusively = pLimit(1);
+
+async function renderThumbnail({ sync, storage }: Account, code: string, revision: string, signal: AbortSignal) {
+  await yieldToEventLoop(signal);
+  const [{ Skia }, strokes] = await Promise.all([queryClient.query(skiaQuery), sync.loadStrokes(code)]);
+  const uri = await renderPreviewUri(Skia, strokes, THUMBNAIL_SCALE, { signal });
+  await yieldToEventLoop(signal);
+  await writeThumbnail(storage, code, { version: 1, revision, uri });
+}
+
+/** Returns the stored picture of a room as a data URI, and draws it again if the room has changed since. */
+export function useThumbnail({ code, rev, lastActiveAt }: RecentRoom): string | undefined {
+  const account = useAccount();
+  const isFocused = useIsFocused();
+  // Strokes drawn offline change the time of the last visit, but not yet the rev.
+  const revision = `${rev}/${lastActiveAt}`;
+
+  const stored = useQuery({
+    queryKey: ['account', 'thumbnail', code],
+    queryFn: () => readThumbnail(account.storage, code),
+  });
+  useQuery({
+    queryKey: ['account', 'thumbnail-render', code, revision],
+    queryFn: async ({ signal }) => {
+      await runExclusively(() => renderThumbnail(account, code, revision, signal));
+      await stored.refetch();
+      return null;
+    },
+    enabled: isFocused && !stored.isPending && stored.data?.revision !== revision,
+    gcTime: 0,
+  });
+
+  return stored.data?.uri;
+}

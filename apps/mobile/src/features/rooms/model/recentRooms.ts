@@ -1,0 +1,26 @@
+import { FORMER_ARTIST_NAME, HOST_ZONE, type RecentRoom, type Room } from '@halfsies/shared';
+import { findPartner } from '#shared/lib';
+import { updatePreferences, usePreferencesStore, type Account } from '#shared/model';
+import { deleteThumbnail } from './thumbnailStorage';
+
+function listOtherRooms(code: string): RecentRoom[] {
+  return usePreferencesStore.getState().recentRooms.filter((room) => room.code !== code);
+}
+
+export function isRecentRoom(code: string): boolean {
+  return usePreferencesStore.getState().recentRooms.some((room) => room.code === code);
+}
+
+/** Moves the room to the top of the list without waiting for the server, which may be out of reach. */
+export function recordRoomVisit(room: Room): void {
+  const { code, status, rev } = room;
+  const partnerName = findPartner(room)?.displayName ?? (room.zone === HOST_ZONE ? null : FORMER_ARTIST_NAME);
+  const entry = { code, status, rev, partnerName, lastActiveAt: new Date().toISOString() };
+  updatePreferences({ recentRooms: [entry, ...listOtherRooms(code)] });
+}
+
+/** Deletes what this device stores of a room in which the user no longer has a seat. */
+export async function deleteLocalRoom({ sync, storage }: Account, code: string): Promise<void> {
+  updatePreferences({ recentRooms: listOtherRooms(code) });
+  await Promise.all([sync.deleteRoom(code), deleteThumbnail(storage, code)]);
+}

@@ -1,0 +1,13 @@
+import { useEffect } from 'react';
+import { useDeviceStore } from '#shared/model';
+import { navigateToRoom } from './roomEntry';
+
+/** Opens the invite that led to Sign-in. It opens over Home, so Back from the room leads there. */
+export function usePendingInvite(): void {
+  const code = useDeviceStore((state) => state.pendingInviteCode);
+  useEffect(() => {
+    if (!code) return;
+    useDeviceStore.setState({ pendingInviteCode: null });
+    navigateToRoom(code);
+  }, [code]);
+}

@@ -1,0 +1,39 @@
+import type { RoomSession } from '@halfsies/sync';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { OpenRoomContext, useAccount, useIsOffline } from '#shared/model';
+import { LoadingScreen, MessageScreen } from '#shared/ui';
+import { deleteLocalRoom, recordRoomVisit } from '../../model/recentRooms';
+import { useRoomSession } from '../../model/useRoomSession';
+
+type Props = { code: string; children: ReactNode };
+
+function SessionProvider({ session, children }: { session: RoomSession; children: ReactNode }) {
+  const account = useAccount();
+  const room = useStore(session.state, (state) => state.room);
+  const error = useStore(session.state, (state) => state.error);
+  const isHydrated = useStore(session.state, (state) => state.isHydrated);
+  const isOffline = useIsOffline();
+  const openRoom = useMemo(() => room && { session, room }, [session, room]);
+
+  useEffect(() => {
+    if (error) void deleteLocalRoom(account, session.code);
+    else if (room) recordRoomVisit(room);
+  }, [account, session, room, error]);
+
+  if (error) return <MessageScreen title={error.message} />;
+  if (openRoom) return <OpenRoomContext value={openRoom}>{children}</OpenRoomContext>;
+  if (!isHydrated || !isOffline) return <LoadingScreen message="Opening the room…" />;
+  return (
+    <MessageScreen
+      title="You’re offline"
+      description="This room isn’t on this device yet. It opens as soon as you are connected."
+      onRetry={() => account.sync.resync()}
+    />
+  );
+}
+
+export function RoomProvider({ code, children }: Props) {
+  const session = useRoomSession(code);
+  return session && <SessionProvider session={session}>{children}</SessionProvider>;
+}
