@@ -1,0 +1,3 @@
+export type { CanvasSheetName } from './model/sheets';
+export { BrushSheet } from './ui/BrushSheet';
+export { CanvasScreen } from './ui/CanvasScreen';

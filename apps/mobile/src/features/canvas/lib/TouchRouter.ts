@@ -1,0 +1,103 @@
+import { measureDistance, type Point } from './geometry';
+import type { ViewStep } from './viewport';
+
+export type Touch = Point & Readonly<{ id: number }>;
+
+/** What a single touch does, from touch down to lift. */
+export type TouchAction = { move(point: Point): void; finish(point: Point): void; cancel(): void };
+
+type Handlers = {
+  beginAction(point: Point): TouchAction | null;
+  moveView(step: ViewStep): void;
+  settleView(): void;
+};
+
+type ActiveTouch = {
+  action: TouchAction | null;
+  touch: Touch;
+  isStylus: boolean;
+  startTime: number;
+  travel: number;
+};
+
+/** A touch that is interrupted after this much time and travel was a deliberate line, which is kept. */
+const MIN_DELIBERATE_DURATION_MS = 250;
+const MIN_DELIBERATE_TRAVEL = 24;
+
+function getMidpoint(first: Point, second: Point): Point {
+  return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
+}
+
+/** Decides what touches mean: one acts, two zoom and pan, and a stylus overrides all others. */
+export class TouchRouter {
+  /** The touches that count, in the order they began. A palm is never in here. */
+  private readonly touches = new Map<number, Touch>();
+  private active: ActiveTouch | null = null;
+
+  constructor(private readonly handlers: Handlers) {}
+
+  handleDown(touch: Touch, isStylus: boolean): void {
+    if (this.active?.isStylus) return;
+    if (isStylus) {
+      // The palm landed first.
+      this.active?.action?.cancel();
+      this.touches.clear();
+    } else {
+      this.interruptAction();
+    }
+    this.touches.set(touch.id, touch);
+    if (this.touches.size > 1) return;
+    const action = this.handlers.beginAction(touch);
+    this.active = { action, touch, isStylus, startTime: performance.now(), travel: 0 };
+  }
+
+  /** A touch's type is reported only for the first of a gesture; a later stylus is recognised once it moves. */
+  handleStylusDetected(): void {
+    const newestTouch = [...this.touches.values()].at(-1);
+    if (newestTouch && this.touches.size > 1) this.handleDown(newestTouch, true);
+  }
+
+  handleMove(touch: Touch): void {
+    const previous = this.touches.get(touch.id);
+    if (!previous) return;
+    this.touches.set(touch.id, touch);
+
+    if (this.active) {
+      this.active.touch = touch;
+      this.active.travel += measureDistance(previous, touch);
+      this.active.action?.move(touch);
+      return;
+    }
+    const [other, ...rest] = [...this.touches.values()].filter(({ id }) => id !== touch.id);
+    if (!other || rest.length > 0) return;
+    this.handlers.moveView({
+      from: getMidpoint(previous, other),
+      to: getMidpoint(touch, other),
+      zoomFactor: Math.max(measureDistance(touch, other), 1) / Math.max(measureDistance(previous, other), 1),
+    });
+  }
+
+  handleUp(touch: Touch): void {
+    if (!this.touches.delete(touch.id)) return;
+    this.active?.action?.finish(touch);
+    this.active = null;
+    this.handlers.settleView();
+  }
+
+  /** The system took the touches over. Android also cancels a palm alone, while the stylus goes on. */
+  handleCancel(touchIds: Iterable<number> = [...this.touches.keys()]): void {
+    for (const id of touchIds) {
+      if (this.touches.delete(id)) this.interruptAction();
+    }
+    this.handlers.settleView();
+  }
+
+  private interruptAction(): void {
+    if (!this.active) return;
+    const { action, touch, startTime, travel } = this.active;
+    this.active = null;
+    const isDeliberate = performance.now() - startTime >= MIN_DELIBERATE_DURATION_MS && travel >= MIN_DELIBERATE_TRAVEL;
+    if (isDeliberate) action?.finish(touch);
+    else action?.cancel();
+  }
+}

@@ -1,0 +1,32 @@
+import { ZONE_RECTS, type Rect, type Zone } from '@halfsies/shared';
+import { intersectRects, toStageRect } from './geometry';
+import { STAGE_PADDING } from './stageLayout';
+import type { Viewport } from './viewport';
+
+/** The box that a tag sits in, and the corner of the box that it touches. */
+type TagPosition = { box: Rect; horizontal: 'flex-start' | 'flex-end'; vertical: 'flex-start' | 'flex-end' };
+
+/** Room for a tag and the partner's status. */
+const BOX_HEIGHT = 76;
+const MIN_WIDTH_INSIDE = 48;
+const MIN_WIDTH_BESIDE = 140;
+
+/** Prefers a position that covers no ink: above the canvas, then beside it. Returns null if the zone is out of view. */
+export function positionNameTag({ transform, visibleRect, split }: Viewport, zone: Zone): TagPosition | null {
+  const { x, y, width } = toStageRect(intersectRects(ZONE_RECTS[zone], visibleRect), transform);
+  if (width < MIN_WIDTH_INSIDE) return null;
+
+  if (!split && y >= BOX_HEIGHT) {
+    return { box: { x, y: y - BOX_HEIGHT, width, height: BOX_HEIGHT }, horizontal: 'flex-start', vertical: 'flex-end' };
+  }
+  const marginWidth = transform.offsetX - 2 * STAGE_PADDING;
+  if (!split && marginWidth >= MIN_WIDTH_BESIDE) {
+    const isLeft = zone === 'left';
+    return {
+      box: { x: STAGE_PADDING + (isLeft ? 0 : x + width), y, width: marginWidth, height: BOX_HEIGHT },
+      horizontal: isLeft ? 'flex-end' : 'flex-start',
+      vertical: 'flex-start',
+    };
+  }
+  return { box: { x, y, width, height: BOX_HEIGHT }, horizontal: 'flex-start', vertical: 'flex-start' };
+}

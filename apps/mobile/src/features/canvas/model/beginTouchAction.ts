@@ -1,0 +1,47 @@
+import type { Scene } from '@halfsies/ink';
+import { CANVAS_RECT } from '@halfsies/shared';
+import type { RoomSession } from '@halfsies/sync';
+import { selectColor, setEyedropperActive, useEyedropperStore } from '#shared/model';
+import { containsPoint, toCanvasPoint, type Point, type Transform } from '../lib/geometry';
+import type { TouchAction } from '../lib/TouchRouter';
+import { beginDrawing } from './beginDrawing';
+import type { ViewportStore } from './viewportStore';
+
+export type StageModel = { session: RoomSession; viewportStore: ViewportStore; getColorAt: Scene['getColorAt'] };
+
+function beginOverviewDrag({ viewportStore }: StageModel, overview: Transform): TouchAction {
+  const move = (point: Point) => viewportStore.getState().centerView(toCanvasPoint(point, overview));
+  return { move, finish: move, cancel: () => {} };
+}
+
+function beginColorPick({ getColorAt }: StageModel, transform: Transform, start: Point): TouchAction {
+  function sampleColor(point: Point): string {
+    const { x, y } = toCanvasPoint(point, transform);
+    return getColorAt(x, y);
+  }
+
+  const move = (point: Point) => useEyedropperStore.setState({ previewColor: sampleColor(point) });
+  move(start);
+  return {
+    move,
+    finish(point) {
+      selectColor(sampleColor(point));
+      setEyedropperActive(false);
+    },
+    cancel: () => useEyedropperStore.setState({ previewColor: null }),
+  };
+}
+
+/** Chooses what a single touch at `point` does. */
+export function beginTouchAction(model: StageModel, point: Point): TouchAction | null {
+  const { viewport } = model.viewportStore.getState();
+  const { split, transform } = viewport;
+  if (split && !containsPoint(split.drawingArea, point)) {
+    const isOnOverview = containsPoint(CANVAS_RECT, toCanvasPoint(point, split.overview));
+    return isOnOverview ? beginOverviewDrag(model, split.overview) : null;
+  }
+  if (useEyedropperStore.getState().isActive) return beginColorPick(model, transform, point);
+
+  const { room } = model.session.state.getState();
+  return room && room.status !== 'closed' ? beginDrawing(model.session, room.zone, viewport, point) : null;
+}

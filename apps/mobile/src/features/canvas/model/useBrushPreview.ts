@@ -1,0 +1,32 @@
+import { drawBrushPreview, type SkiaApi } from '@halfsies/ink';
+import type { Brush } from '@halfsies/shared';
+import { useQuery } from '@tanstack/react-query';
+import { useSkia, yieldToEventLoop } from '#shared/lib';
+
+/** In image pixels. */
+export const BRUSH_PREVIEW_SIZE = { width: 400, height: 110 };
+
+function renderBrushPreview(skia: SkiaApi, brush: Brush, color: string): string {
+  const surface = skia.Surface.Make(BRUSH_PREVIEW_SIZE.width, BRUSH_PREVIEW_SIZE.height);
+  if (!surface) throw new Error('Skia could not allocate the brush preview surface');
+  drawBrushPreview(skia, surface.getCanvas(), { brush, color, ...BRUSH_PREVIEW_SIZE });
+  const image = surface.makeImageSnapshot();
+  const uri = `data:image/png;base64,${image.encodeToBase64()}`;
+  image.dispose();
+  surface.dispose();
+  return uri;
+}
+
+/** Returns a data URI. Images, unlike ten more Skia views, need no graphics context each. */
+export function useBrushPreview(brush: Brush, color: string): string | undefined {
+  const { Skia } = useSkia();
+  const { data } = useQuery({
+    queryKey: ['brush-preview', brush, color],
+    queryFn: async ({ signal }) => {
+      await yieldToEventLoop(signal);
+      return renderBrushPreview(Skia, brush, color);
+    },
+    staleTime: 'static',
+  });
+  return data;
+}
