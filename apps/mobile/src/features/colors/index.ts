@@ -1,0 +1,1 @@
+export { ColorSheet } from './ui/ColorSheet';

@@ -1,0 +1,74 @@
+import { View } from 'dripsy';
+import { useState } from 'react';
+import { selectColor, setEyedropperActive, usePreferencesStore } from '#shared/model';
+import { Button, ErrorText, Frame, Sheet, TextField } from '#shared/ui';
+import { CURATED_COLORS } from '../../config/palettes';
+import { createColorDraft, setDraftHsl, setDraftText } from '../../model/colorDraft';
+import { ColorTabs, type ColorTab } from '../ColorTabs';
+import { HslSliders } from '../HslSliders';
+import { RecentColors } from '../RecentColors';
+import { SavedColors } from '../SavedColors';
+import { SwatchGrid } from '../SwatchGrid';
+import { ThemePalettes } from '../ThemePalettes';
+
+type Props = { onClose: () => void };
+
+export function ColorSheet({ onClose }: Props) {
+  const [tab, setTab] = useState<ColorTab>('Curated');
+  const [draft, setDraft] = useState(() => createColorDraft(usePreferencesStore.getState().color));
+  const isValid = draft.error === undefined;
+
+  function applyColor(hex: string): void {
+    selectColor(hex);
+    onClose();
+  }
+
+  function applyDraft(): void {
+    if (isValid) applyColor(draft.hex);
+  }
+
+  function startEyedropper(): void {
+    setEyedropperActive(true);
+    onClose();
+  }
+
+  const hexForm = (
+    <>
+      <View sx={{ flexDirection: 'row', gap: 4 }}>
+        <Frame
+          accessible
+          role="img"
+          aria-label={`Preview ${draft.hex}`}
+          borderColor="text"
+          style={{ width: 48, backgroundColor: draft.hex }}
+        />
+        <TextField
+          label="Hex color"
+          value={draft.text}
+          textColor="mint"
+          isInvalid={!isValid}
+          autoCapitalize="characters"
+          enterKeyHint="done"
+          selectTextOnFocus
+          onChangeText={(text) => setDraft(setDraftText(draft, text))}
+          onSubmitEditing={applyDraft}
+        />
+        <Button label="Apply" isDisabled={!isValid} onPress={applyDraft} />
+      </View>
+      {draft.error && <ErrorText message={draft.error} />}
+    </>
+  );
+
+  return (
+    <Sheet title="Color" footer={hexForm} onClose={onClose}>
+      <ColorTabs value={tab} onChange={setTab} />
+      <View sx={{ minHeight: 192, justifyContent: 'space-evenly' }}>
+        {tab === 'Curated' && <SwatchGrid colors={CURATED_COLORS} columnCount={5} onApply={applyColor} />}
+        {tab === 'Themes' && <ThemePalettes onApply={applyColor} />}
+        {tab === 'Wheel' && <HslSliders hsl={draft.hsl} onChange={(hsl) => setDraft(setDraftHsl(hsl))} />}
+      </View>
+      <RecentColors onApply={applyColor} onStartEyedropper={startEyedropper} />
+      <SavedColors colorToSave={isValid ? draft.hex : null} onApply={applyColor} />
+    </Sheet>
+  );
+}
