@@ -1,0 +1,39 @@
+import type { ZoneStrokes } from '@halfsies/ink';
+import { useCallback, useState } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { encodePng, renderPicture, useSkia, type ImageFile, type JobOptions } from '#shared/lib';
+import { useOpenRoom } from '#shared/model';
+import { Button, ImageActions, PictureBox, Spinner } from '#shared/ui';
+import { RESOLUTIONS, type Resolution } from '../../config/resolutions';
+import { useExportPreview } from '../../model/useExportPreview';
+import { ResolutionPicker } from '../ResolutionPicker';
+
+type Props = { strokes: ZoneStrokes; onOpenReplay: () => void };
+
+export function ExportPanel({ strokes, onOpenReplay }: Props) {
+  const { Skia } = useSkia();
+  const { code } = useOpenRoom().room;
+  const [resolution, setResolution] = useState<Resolution>(RESOLUTIONS[0]);
+  const previewUri = useExportPreview(strokes);
+  const isEmpty = strokes.left.length + strokes.right.length === 0;
+
+  const createImage = useCallback(
+    async (options: JobOptions): Promise<ImageFile> => ({
+      name: `halfsies-${code}${resolution.fileSuffix}.png`,
+      mimeType: 'image/png',
+      bytes: await encodePng(await renderPicture(Skia, strokes, resolution.scale, options)),
+    }),
+    [Skia, code, resolution, strokes],
+  );
+
+  return (
+    <>
+      <PictureBox label="Preview">
+        {previewUri ? <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} /> : <Spinner />}
+      </PictureBox>
+      <ResolutionPicker value={resolution} onChange={setResolution} />
+      <ImageActions createImage={createImage} progressLabel="Making your picture" />
+      {!isEmpty && <Button label="Replay" icon="play" tone="neutral" onPress={onOpenReplay} />}
+    </>
+  );
+}
