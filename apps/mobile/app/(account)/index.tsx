@@ -1,0 +1,6 @@
+import { AccountBar } from '#features/account';
+import { HomeScreen } from '#features/rooms';
+
+export default function HomeRoute() {
+  return <HomeScreen header={<AccountBar />} />;
+}

@@ -1,0 +1,13 @@
+import { startApp } from '@halfsies/mobile/startApp';
+import { createSocketConnection } from '@halfsies/sync';
+import { DEV_APP_PORT, DEV_SERVER_PORT } from './ports';
+
+const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://localhost:${DEV_SERVER_PORT}`;
+
+startApp({
+  serverUrl,
+  inviteOrigin: `http://${new URL(serverUrl).hostname}:${DEV_APP_PORT}`,
+  authorizationEndpoint: `${serverUrl}/dev/authorize`,
+  createConnection: (token) => createSocketConnection({ url: serverUrl, token }),
+  sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
+});

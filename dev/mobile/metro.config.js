@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@halfsies/mobile/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
