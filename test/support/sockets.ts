@@ -10,9 +10,12 @@ import { io, type Socket } from 'socket.io-client';
 export type ClientSocket = Socket<BroadcastEventMap, DeviceEventMap>;
 
 /** Opens a plain Socket.IO connection that never reconnects. Rejects if the handshake fails. */
-export function connectSocket({ serverUrl, token }: { serverUrl: string; token: string }): Promise<ClientSocket> {
+export function connectSocket(
+  { serverUrl, token }: { serverUrl: string; token: string },
+  instanceId?: string,
+): Promise<ClientSocket> {
   const socket: ClientSocket = io(serverUrl, {
-    auth: { token },
+    auth: { token, instanceId },
     transports: ['websocket'],
     reconnection: false,
     forceNew: true,

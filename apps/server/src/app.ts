@@ -1,4 +1,4 @@
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { JWTVerifyGetKey } from 'jose';
 import type { Config } from './config';
@@ -16,6 +16,7 @@ import { attachSocketServer } from './socket/server';
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const POLLED_PATHS = ['/health', '/metrics'];
 
 /** What an entry point supplies. */
 export type Services = { googleKeySet: JWTVerifyGetKey; logger: Logger };
@@ -31,6 +32,7 @@ export async function createApp(config: Config, { googleKeySet, logger }: Servic
 
   const app = Fastify({
     loggerInstance: logger,
+    logController: new LogController({ disableRequestLogging: (request) => POLLED_PATHS.includes(request.url) }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,

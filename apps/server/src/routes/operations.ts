@@ -6,7 +6,7 @@ import { getBearerToken } from './bearerToken';
 import type { App, RouteContext } from './types';
 
 export function registerOperationsRoutes(app: App, { config, db, metrics }: RouteContext): void {
-  app.get('/health', { logLevel: 'warn' }, async () => {
+  app.get('/health', async () => {
     await db.execute(sql`select 1`);
     return { status: 'ok' };
   });
@@ -22,7 +22,7 @@ export function registerOperationsRoutes(app: App, { config, db, metrics }: Rout
     done();
   });
 
-  app.get('/metrics', { logLevel: 'warn' }, async (request, reply) => {
+  app.get('/metrics', async (request, reply) => {
     if (computeSha256Hex(getBearerToken(request) ?? '') !== metricsTokenHash) throw new RequestError('unauthorized');
     return reply.type(metrics.registry.contentType).send(await metrics.registry.metrics());
   });
