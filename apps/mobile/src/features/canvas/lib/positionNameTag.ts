@@ -3,8 +3,8 @@ import { intersectRects, toStageRect } from './geometry';
 import { STAGE_PADDING } from './stageLayout';
 import type { Viewport } from './viewport';
 
-/** The box that a tag sits in, and the corner of the box that it touches. */
-type TagPosition = { box: Rect; horizontal: 'flex-start' | 'flex-end'; vertical: 'flex-start' | 'flex-end' };
+/** The box that holds a tag and its status, stacked away from the canvas's top edge. */
+type TagPosition = { box: Rect; alignItems: 'flex-start' | 'flex-end'; flexDirection: 'column' | 'column-reverse' };
 
 /** Room for a tag and the partner's status. */
 const BOX_HEIGHT = 76;
@@ -17,16 +17,20 @@ export function positionNameTag({ transform, visibleRect, split }: Viewport, zon
   if (width < MIN_WIDTH_INSIDE) return null;
 
   if (!split && y >= BOX_HEIGHT) {
-    return { box: { x, y: y - BOX_HEIGHT, width, height: BOX_HEIGHT }, horizontal: 'flex-start', vertical: 'flex-end' };
+    return {
+      box: { x, y: y - BOX_HEIGHT, width, height: BOX_HEIGHT },
+      alignItems: 'flex-start',
+      flexDirection: 'column-reverse',
+    };
   }
   const marginWidth = transform.offsetX - 2 * STAGE_PADDING;
   if (!split && marginWidth >= MIN_WIDTH_BESIDE) {
     const isLeft = zone === 'left';
     return {
       box: { x: STAGE_PADDING + (isLeft ? 0 : x + width), y, width: marginWidth, height: BOX_HEIGHT },
-      horizontal: isLeft ? 'flex-end' : 'flex-start',
-      vertical: 'flex-start',
+      alignItems: isLeft ? 'flex-end' : 'flex-start',
+      flexDirection: 'column',
     };
   }
-  return { box: { x, y, width, height: BOX_HEIGHT }, horizontal: 'flex-start', vertical: 'flex-start' };
+  return { box: { x, y, width, height: BOX_HEIGHT }, alignItems: 'flex-start', flexDirection: 'column' };
 }

@@ -27,7 +27,7 @@ export type Viewport = Readonly<{
 const MAX_SCALE = 3;
 
 /** The part of the partner's zone that "My half" keeps in view, in canvas pixels. */
-const PARTNER_STRIP_WIDTH = 200;
+export const PARTNER_STRIP_WIDTH = 200;
 
 function computeFitScale({ width, height }: Size): number {
   return Math.min((width - 2 * STAGE_PADDING) / CANVAS_WIDTH, (height - 2 * STAGE_PADDING) / CANVAS_HEIGHT);

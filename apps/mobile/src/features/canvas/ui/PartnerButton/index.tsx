@@ -1,5 +1,4 @@
 import { HOST_ZONE } from '@halfsies/shared';
-import type { Sx } from 'dripsy';
 import { findPartner } from '#shared/lib';
 import { useOpenRoom } from '#shared/model';
 import { Touchable } from '#shared/ui';
@@ -7,10 +6,11 @@ import { useOpenSheet } from '../../model/sheets';
 import { useIsPartnerOnline } from '../../model/useIsPartnerOnline';
 import { PartnerTag } from '../PartnerTag';
 
-type Props = { alignment: Pick<Sx, 'alignItems' | 'justifyContent'> };
+/** The touch target is taller than the tag, and overhangs it equally above and below. */
+const TARGET_OVERHANG = 11;
 
 /** The partner's tag. For the host it is also the button that removes the guest. */
-export function PartnerButton({ alignment }: Props) {
+export function PartnerButton() {
   const { room } = useOpenRoom();
   const openSheet = useOpenSheet();
   const isOnline = useIsPartnerOnline();
@@ -21,7 +21,7 @@ export function PartnerButton({ alignment }: Props) {
     <Touchable
       label={`Remove ${partner.displayName}, ${isOnline ? 'online' : 'offline'}`}
       onPress={() => openSheet('RemoveGuest')}
-      sx={{ maxWidth: '100%', ...alignment }}
+      sx={{ maxWidth: '100%', justifyContent: 'center', marginY: -TARGET_OVERHANG }}
     >
       <PartnerTag />
     </Touchable>

@@ -18,7 +18,7 @@ export function PartnerPanel() {
           The right half is waiting for someone.
         </Text>
       ) : (
-        <PartnerButton alignment={{ justifyContent: 'flex-end' }} />
+        <PartnerButton />
       )}
       <PartnerStatus />
     </StageBox>

@@ -3,6 +3,7 @@ import { Text } from 'dripsy';
 import { useRoomSessionState } from '#shared/model';
 import { findVacantZone } from '../../lib/findVacantZone';
 import { toStageRect } from '../../lib/geometry';
+import { PARTNER_STRIP_WIDTH } from '../../lib/viewport';
 import { useViewportState } from '../../model/viewportStore';
 import { StageBox } from '../StageBox';
 
@@ -10,10 +11,18 @@ import { StageBox } from '../StageBox';
 export function WaitingLabel() {
   const { split, transform } = useViewportState((state) => state.viewport);
   const isOverInk = useRoomSessionState(findVacantZone) === undefined;
+  const rect = toStageRect(ZONE_RECTS[GUEST_ZONE], split?.overview ?? transform);
+  // Clear of the overview's frame around "My half".
+  const paddingLeft = split ? PARTNER_STRIP_WIDTH * split.overview.scale : 0;
   return (
     <StageBox
-      rect={toStageRect(ZONE_RECTS[GUEST_ZONE], split?.overview ?? transform)}
-      style={{ alignItems: 'center', justifyContent: isOverInk ? 'flex-end' : 'center', pointerEvents: 'none' }}
+      rect={rect}
+      style={{
+        alignItems: 'center',
+        justifyContent: isOverInk ? 'flex-end' : 'center',
+        paddingLeft,
+        pointerEvents: 'none',
+      }}
     >
       <Text
         variant={split ? 'caption' : 'small'}

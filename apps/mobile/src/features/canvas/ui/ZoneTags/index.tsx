@@ -15,15 +15,13 @@ export function ZoneTags() {
   return ZONES.map((zone) => {
     const position = positionNameTag(viewport, zone);
     if (!position) return null;
-    const alignment = { alignItems: position.horizontal, justifyContent: position.vertical };
-    // The tag touches the canvas's top edge, and the status extends away from that edge.
-    const flexDirection = position.vertical === 'flex-end' ? 'column-reverse' : 'column';
+    const { box, ...alignment } = position;
     return (
-      <StageBox key={zone} rect={position.box} style={{ alignItems: position.horizontal, flexDirection }}>
+      <StageBox key={zone} rect={box} style={{ ...alignment, gap: 2 }}>
         {zone === room.zone ? (
           <NameTag zone={zone} name={`${findMember(room, zone)?.displayName ?? ''} (you)`} />
         ) : (
-          <PartnerButton alignment={alignment} />
+          <PartnerButton />
         )}
         {zone !== room.zone && !viewport.split && <PartnerStatus />}
       </StageBox>
