@@ -34,6 +34,10 @@ export interface Scene {
   draw(canvas: SkCanvas, options: SceneDrawOptions): void;
   /** The `#RRGGBB` of ink over ground at a canvas position. */
   getColorAt(x: number, y: number): string;
+  /** A zone's baked pixels, up to 5.6 MB, for a later `importCache`. Undefined while the zone is being baked. */
+  exportCache(zone: Zone): Uint8Array | undefined;
+  /** Skips most of a zone's pending bake. Call it after `setStrokes`. Returns false for a cache that does not match. */
+  importCache(zone: Zone, bytes: Uint8Array): boolean;
   dispose(): void;
 }
 

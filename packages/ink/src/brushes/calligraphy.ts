@@ -1,6 +1,6 @@
 import type { BrushDefinition } from './types';
 
-const getRadius = (size: number) => 1.75 + size * 0.7;
+const getRadius = (size: number) => 1.75 + size * 0.6;
 
 export const calligraphy: BrushDefinition = {
   opacity: 1,

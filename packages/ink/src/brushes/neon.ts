@@ -1,28 +1,26 @@
-import { getSamples } from '../geometry/chunks';
-import type { BrushDefinition } from './types';
+import { getSamples, type Chunk } from '../geometry/chunks';
+import type { BrushDefinition, Mark } from './types';
 
 const CORE_COLOR = '#FFFFFF';
-const GLOW_DAB_OPACITY = 0.26;
-const GLOW_DABS_PER_RADIUS = 3.5;
+const DABS_PER_RADIUS = 3;
 
-const getRadius = (size: number) => 7 + size * 1.35;
+const getRadius = (size: number) => 8 + size * 1.4;
 
-/** The core is an overlay, so the glow never covers it where the stroke crosses itself. */
+function getGlow(chunk: Chunk, color: string, radius: number, opacity: number): Mark {
+  const coordinates = getSamples(chunk, radius / DABS_PER_RADIUS);
+  if (!chunk.next) coordinates.push(...chunk.polyline.slice(-2));
+  return { shape: 'dabs', coordinates, width: 2 * radius, color, opacity };
+}
+
+/** A faint halo and a bright glow. The core is an overlay, so neither covers it where the stroke crosses itself. */
 export const neon: BrushDefinition = {
   opacity: 1,
   getRadius,
-  getMarks(chunk, { color, size }) {
-    const radius = getRadius(size);
-    const glow = getSamples(chunk, radius / GLOW_DABS_PER_RADIUS);
-    // An end has dabs on one side only; an extra one keeps it as bright as the middle.
-    if (chunk.startDistance === 0) glow.push(...chunk.polyline.slice(0, 2));
-    if (!chunk.next) glow.push(...chunk.polyline.slice(-2));
-    return [
-      { shape: 'dabs', coordinates: glow, width: 2 * radius, color, opacity: GLOW_DAB_OPACITY },
-      { shape: 'line', coordinates: chunk.polyline, width: 2 + size * 0.72, color },
-    ];
-  },
+  getMarks: (chunk, { color, size }) => [
+    getGlow(chunk, color, getRadius(size), 0.2),
+    getGlow(chunk, color, 3 + size * 0.55, 0.7),
+  ],
   getOverlayMarks: ({ polyline }, { size }) => [
-    { shape: 'line', coordinates: polyline, width: 0.9 + size * 0.38, color: CORE_COLOR },
+    { shape: 'line', coordinates: polyline, width: 1.1 + size * 0.34, color: CORE_COLOR },
   ],
 };

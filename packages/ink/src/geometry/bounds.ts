@@ -1,6 +1,4 @@
-import { CANVAS_HEIGHT, CANVAS_WIDTH, type Rect } from '@halfsies/shared';
-
-export const CANVAS_RECT: Rect = { x: 0, y: 0, width: CANVAS_WIDTH, height: CANVAS_HEIGHT };
+import type { Rect } from '@halfsies/shared';
 
 /** A flat list of positions: `x0, y0, x1, y1, ...`. */
 export type Coordinates = readonly number[];

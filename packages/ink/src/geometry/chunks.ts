@@ -8,7 +8,12 @@ const MAX_CHUNK_CONTROLS = 32;
 const MAX_CHUNK_LENGTH = 160;
 
 /** Where a chunk starts: the unread part of the points, and the controls carried over from the previous chunk. */
-export type ChunkCursor = Readonly<{ offset: number; controls: Coordinates; distance: number }>;
+export type ChunkCursor = Readonly<{
+  offset: number;
+  controls: Coordinates;
+  distance: number;
+  previousVertex: Coordinates;
+}>;
 
 /**
  * A short run of a stroke's center line. Chunk boundaries depend on the points alone, and only the last chunk changes
@@ -16,6 +21,8 @@ export type ChunkCursor = Readonly<{ offset: number; controls: Coordinates; dist
  */
 export type Chunk = Readonly<{
   polyline: Coordinates;
+  /** The vertex before `polyline`. Empty for the first chunk. */
+  previousVertex: Coordinates;
   /** Distances along the stroke. */
   startDistance: number;
   endDistance: number;
@@ -24,8 +31,10 @@ export type Chunk = Readonly<{
 }>;
 
 export function createChunkCursor(points: EncodedPoints): ChunkCursor {
-  const [x = 0, y = 0] = points;
-  return { offset: VALUES_PER_POINT, controls: [x, y, x, y], distance: 0 };
+  // A point names a pixel, and the line runs through that pixel's center.
+  const x = (points[0] ?? 0) + 0.5;
+  const y = (points[1] ?? 0) + 0.5;
+  return { offset: VALUES_PER_POINT, controls: [x, y, x, y], distance: 0, previousVertex: [] };
 }
 
 function getSegmentLength(polyline: Coordinates, offset: number): number {
@@ -35,12 +44,21 @@ function getSegmentLength(polyline: Coordinates, offset: number): number {
   );
 }
 
-function buildChunk(controls: Coordinates, startDistance: number, nextOffset?: number): Chunk {
+function buildChunk(controls: Coordinates, cursor: ChunkCursor, nextOffset?: number): Chunk {
   const polyline = flattenSpline(controls);
-  let distance = startDistance;
+  let { distance } = cursor;
   for (let offset = 0; offset < polyline.length - 2; offset += 2) distance += getSegmentLength(polyline, offset);
-  const next = nextOffset === undefined ? undefined : { offset: nextOffset, controls: controls.slice(-6), distance };
-  return { polyline, startDistance, endDistance: distance, next };
+  const next =
+    nextOffset === undefined
+      ? undefined
+      : { offset: nextOffset, controls: controls.slice(-6), distance, previousVertex: polyline.slice(-4, -2) };
+  return {
+    polyline,
+    previousVertex: cursor.previousVertex,
+    startDistance: cursor.distance,
+    endDistance: distance,
+    next,
+  };
 }
 
 export function readChunk(points: EncodedPoints, cursor: ChunkCursor): Chunk {
@@ -59,13 +77,13 @@ export function readChunk(points: EncodedPoints, cursor: ChunkCursor): Chunk {
     dx = dy = 0;
     controls.push(x, y);
     if (chunkLength >= MAX_CHUNK_LENGTH || controls.length >= 2 * MAX_CHUNK_CONTROLS) {
-      return buildChunk(controls, cursor.distance, offset + VALUES_PER_POINT);
+      return buildChunk(controls, cursor, offset + VALUES_PER_POINT);
     }
     chunkLength += stepLength;
   }
   if (dx !== 0 || dy !== 0) controls.push(x + dx, y + dy);
   controls.push(x + dx, y + dy);
-  return buildChunk(controls, cursor.distance);
+  return buildChunk(controls, cursor);
 }
 
 /** Visits the positions in `chunk` whose distance along the stroke is `index * spacing`. A tap has the one at 0. */

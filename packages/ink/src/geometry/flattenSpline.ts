@@ -3,7 +3,7 @@ import { getLength, type Coordinates } from './bounds';
 /** Points are rounded to whole pixels. A knot may move this far to take the staircase out of a slow line. */
 const MAX_KNOT_SHIFT = 0.6;
 /** The largest distance, in canvas pixels, between the spline and its polyline. */
-const TOLERANCE = 0.08;
+const TOLERANCE = 0.15;
 
 type Knot = { x: number; y: number; tangentX: number; tangentY: number; maxHandleLength: number };
 

@@ -2,7 +2,10 @@ import type { StrokeContent } from '@halfsies/shared';
 import { getBrushOpacity } from '../brushes';
 import { hasOverlap, inflateRect } from '../geometry/bounds';
 import type { ChunkCursor } from '../geometry/chunks';
-import { EDGE_PIXELS, getStrokeBounds, readMarks } from './strokeMarks';
+import { EDGE_PIXELS } from '../raster/Region';
+import type { SkiaApi } from '../types';
+import { decodeLayerCache, encodeLayerCache } from './layerCache';
+import { getStrokeBounds, readMarks } from './strokeMarks';
 import type { Tile } from './Tile';
 
 /** A long bake shows its partial result this often. Each publication costs a texture upload per changed tile. */
@@ -30,6 +33,7 @@ export class BakedLayer {
   private hasPendingWork = false;
 
   constructor(
+    private readonly skia: SkiaApi,
     private readonly tiles: readonly Tile[],
     private readonly scale: number,
   ) {}
@@ -71,6 +75,20 @@ export class BakedLayer {
     }
   }
 
+  /** Returns undefined while a bake is running. */
+  exportCache(): Uint8Array | undefined {
+    return this.hasPendingWork ? undefined : encodeLayerCache(this.skia, this.tiles, this.strokes);
+  }
+
+  /** Returns false, and changes nothing, unless a bake is running and the cache is of a prefix of the strokes. */
+  importCache(bytes: Uint8Array): boolean {
+    const checkpoints = this.hasPendingWork && decodeLayerCache(this.skia, this.tiles, this.strokes, bytes);
+    if (!checkpoints) return false;
+    checkpoints.forEach((checkpoint, tile) => tile.restoreCheckpoint(checkpoint));
+    this.resumeFromTiles();
+    return true;
+  }
+
   /** Returns false if no tile needed the stroke. */
   private paintNextChunk(stroke: StrokeContent): boolean {
     const index = this.nextIndex;
@@ -96,9 +114,13 @@ export class BakedLayer {
       tile.nextIndex = Math.max(tile.nextIndex, this.nextIndex);
       tile.rewind(mayHavePartialStroke ? Math.min(index, this.nextIndex) : index);
     }
-    this.nextIndex = Math.min(index, ...this.tiles.map((tile) => tile.nextIndex));
-    this.chunkCursor = undefined;
     this.publishedCount = Math.min(this.publishedCount, index);
+    this.resumeFromTiles();
+  }
+
+  private resumeFromTiles(): void {
+    this.nextIndex = Math.min(this.strokes.length, ...this.tiles.map((tile) => tile.nextIndex));
+    this.chunkCursor = undefined;
   }
 
   private publish(tiles: readonly Tile[]): void {

@@ -8,8 +8,8 @@ const MIN_STROKES_BETWEEN_CHECKPOINTS = 16;
 /** In a long bake, each checkpoint is this many times closer to the end of the list than the previous one. */
 const CHECKPOINT_DISTANCE_RATIO = 8;
 
-/** The tile's pixels after the first `strokeCount` strokes of its zone. */
-type Checkpoint = Readonly<{ strokeCount: number; image: SkImage }>;
+/** The tile's pixels after the first `strokeCount` strokes of its zone. Without an image, it has no ink. */
+export type Checkpoint = Readonly<{ strokeCount: number; image?: SkImage }>;
 
 /** One square of a baked layer, with a few of its earlier states for undo. A tile without ink holds no memory. */
 export class Tile {
@@ -56,13 +56,20 @@ export class Tile {
   rewind(index: number): void {
     this.nextIndex = Math.min(this.nextIndex, index);
     if (this.paintedCount <= index) return;
-    while ((this.checkpoints.at(-1)?.strokeCount ?? 0) > index) this.checkpoints.pop()?.image.dispose();
-    const checkpoint = this.checkpoints.at(-1);
-    this.bitmap?.dispose();
-    this.bitmap = checkpoint && new Bitmap(this.painter, this.region, checkpoint.image);
-    this.nextIndex = this.paintedCount = checkpoint?.strokeCount ?? 0;
-    this.strokesSinceCheckpoint = 0;
-    this.isDirty = true;
+    while ((this.checkpoints.at(-1)?.strokeCount ?? 0) > index) this.checkpoints.pop()?.image?.dispose();
+    this.loadLastCheckpoint();
+  }
+
+  /** The latest known state with at most `maxStrokeCount` strokes. The tile keeps ownership of its image. */
+  findCheckpoint(maxStrokeCount: number): Checkpoint {
+    if (this.publishedCount <= maxStrokeCount) return { strokeCount: maxStrokeCount, image: this.image };
+    return this.checkpoints.filter(({ strokeCount }) => strokeCount <= maxStrokeCount).at(-1) ?? { strokeCount: 0 };
+  }
+
+  /** Replaces the tile's state, and takes ownership of the checkpoint's image. */
+  restoreCheckpoint(checkpoint: Checkpoint): void {
+    this.checkpoints.splice(0, Infinity, checkpoint).forEach(({ image }) => image?.dispose());
+    this.loadLastCheckpoint();
   }
 
   publish(): void {
@@ -74,9 +81,18 @@ export class Tile {
   }
 
   dispose(): void {
-    this.checkpoints.forEach(({ image }) => image.dispose());
+    this.checkpoints.forEach(({ image }) => image?.dispose());
     this.image?.dispose();
     this.bitmap?.dispose();
+  }
+
+  private loadLastCheckpoint(): void {
+    const { strokeCount = 0, image } = this.checkpoints.at(-1) ?? {};
+    this.bitmap?.dispose();
+    this.bitmap = image && new Bitmap(this.painter, this.region, image);
+    this.nextIndex = this.paintedCount = strokeCount;
+    this.strokesSinceCheckpoint = 0;
+    this.isDirty = true;
   }
 
   private saveCheckpointIfDue(index: number, totalCount: number): void {
@@ -94,6 +110,6 @@ export class Tile {
       return gap / (totalCount - following.strokeCount + MIN_STROKES_BETWEEN_CHECKPOINTS);
     });
     const [evicted] = this.checkpoints.splice(costs.indexOf(Math.min(...costs)), 1);
-    evicted?.image.dispose();
+    evicted?.image?.dispose();
   }
 }

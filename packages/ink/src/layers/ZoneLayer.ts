@@ -19,7 +19,7 @@ export class ZoneLayer {
     private readonly scale: number,
   ) {
     this.tiles = regions.map((region) => new Tile(painter, region));
-    this.baked = new BakedLayer(this.tiles, scale);
+    this.baked = new BakedLayer(painter.skia, this.tiles, scale);
   }
 
   setStrokes(finished: readonly StrokeContent[], live: readonly StrokeContent[]): void {

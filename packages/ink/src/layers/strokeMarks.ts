@@ -4,9 +4,7 @@ import type { Mark } from '../brushes/types';
 import { getBounds, getLength } from '../geometry/bounds';
 import { createChunkCursor, MIN_CONTROL_SPACING, readChunk, type ChunkCursor } from '../geometry/chunks';
 import type { BoundedMark } from '../raster/Bitmap';
-
-/** Antialiasing and rounding to whole pixels reach this many bitmap pixels beyond a mark's geometry. */
-export const EDGE_PIXELS = 2;
+import { EDGE_PIXELS } from '../raster/Region';
 
 export type StrokeShape = Pick<StrokeContent, 'brush' | 'color' | 'size' | 'seed' | 'points'>;
 
@@ -43,7 +41,7 @@ export function getStrokeBounds(stroke: StrokeShape): Rect {
     );
     coordinates.push(x, y);
   });
-  const splineOvershoot = (maxStep + MIN_CONTROL_SPACING) / 3 + 1;
+  const splineOvershoot = (maxStep + MIN_CONTROL_SPACING) / 3 + 2;
   const bounds = getBounds(coordinates, BRUSH_DEFINITIONS[stroke.brush].getRadius(stroke.size) + splineOvershoot);
   boundsByStroke.set(stroke, bounds);
   return bounds;

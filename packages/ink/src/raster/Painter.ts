@@ -1,15 +1,18 @@
 import type { Rect } from '@halfsies/shared';
 import type { SkCanvas, SkImage, SkPaint, SkPathBuilder, SkPoint, StrokeCap } from '@shopify/react-native-skia';
 import type { Mark } from '../brushes/types';
-import type { Coordinates } from '../geometry/bounds';
+import { inflateRect, type Coordinates } from '../geometry/bounds';
+import { cropPolyline, cropPositions } from '../geometry/crop';
 import type { SkiaApi } from '../types';
 import { BrushTextures } from './BrushTextures';
-import type { Region } from './Region';
+import { EDGE_PIXELS, type Region } from './Region';
 import {
   BLEND_CLEAR,
   BLEND_SOURCE,
+  CAP_BUTT,
   CAP_ROUND,
   CAP_SQUARE,
+  CLIP_INTERSECT,
   JOIN_ROUND,
   POINT_MODE_POINTS,
   STYLE_STROKE,
@@ -21,6 +24,14 @@ const NIB_ASPECT = 0.16;
 /** The symmetric matrix `[diagonal, cross; cross, diagonal]` that scales the falling diagonal by `factor`. */
 function getDiagonalScale(factor: number) {
   return { diagonal: (factor + 1) / 2, cross: (factor - 1) / 2 };
+}
+
+function convertToPoints(coordinates: Coordinates): SkPoint[] {
+  const points: SkPoint[] = [];
+  for (let offset = 0; offset < coordinates.length; offset += 2) {
+    points.push({ x: coordinates[offset] ?? 0, y: coordinates[offset + 1] ?? 0 });
+  }
+  return points;
 }
 
 function createStrokePaint(skia: SkiaApi, cap: StrokeCap): SkPaint {
@@ -54,18 +65,29 @@ export class Painter {
 
   /** `canvas` holds the pixels of `region` and has no transform. */
   drawMark(canvas: SkCanvas, region: Region, mark: Mark): void {
-    if (mark.shape === 'dabs') return this.drawDabs(canvas, region, mark);
-    const paint = this.paints[mark.shape === 'nib' ? 'line' : mark.shape];
-    paint.setStrokeWidth(mark.width);
-    if (mark.shape === 'grain') paint.setShader(this.textures.getGrain(mark.color, mark.opacity ?? 1));
-    else paint.setColor(this.skia.Color(mark.color));
+    const { shape, width, color, opacity = 1 } = mark;
+    const reach = inflateRect(region.rect, width / 2 + EDGE_PIXELS / region.scale);
+    const crop = shape === 'dabs' || shape === 'specks' ? cropPositions : cropPolyline;
+    const coordinates = crop(mark.coordinates, reach);
+    if (coordinates.length === 0) return;
+    if (shape === 'dabs') return this.drawDabs(canvas, region, { ...mark, coordinates });
+
+    const paint = this.paints[shape === 'nib' ? 'line' : shape];
+    paint.setStrokeWidth(width);
+    if (shape === 'grain') {
+      paint.setShader(this.textures.getGrain(color, opacity, region.scale));
+      // Grain is translucent, so round caps would overlap in a dark spot where two chunks meet.
+      paint.setStrokeCap(coordinates.length === 2 ? CAP_ROUND : CAP_BUTT);
+    } else {
+      paint.setColor(this.skia.Color(color));
+    }
 
     canvas.save();
     canvas.scale(region.scale, region.scale);
     canvas.translate(-region.rect.x, -region.rect.y);
-    if (mark.shape === 'specks') this.drawSpecks(canvas, region, mark, paint);
-    else if (mark.shape === 'nib') this.drawNib(canvas, mark.coordinates, paint);
-    else this.drawPolyline(canvas, mark.coordinates, paint);
+    if (shape === 'specks') canvas.drawPoints(POINT_MODE_POINTS, convertToPoints(coordinates), paint);
+    else if (shape === 'nib') this.drawNib(canvas, coordinates, paint);
+    else this.drawPolyline(canvas, coordinates, paint);
     canvas.restore();
   }
 
@@ -75,7 +97,11 @@ export class Painter {
 
   blendImage(canvas: SkCanvas, image: SkImage, pixelRect: Rect, opacity: number): void {
     this.paints.blend.setAlphaf(opacity);
-    canvas.drawImageRect(image, pixelRect, pixelRect, this.paints.blend, true);
+    // A clipped drawImage blends rows directly, whereas drawImageRect samples each pixel.
+    canvas.save();
+    canvas.clipRect(pixelRect, CLIP_INTERSECT, false);
+    canvas.drawImage(image, 0, 0, this.paints.blend);
+    canvas.restore();
   }
 
   dispose(): void {
@@ -85,9 +111,12 @@ export class Painter {
   }
 
   private drawPolyline(canvas: SkCanvas, coordinates: Coordinates, paint: SkPaint): void {
-    this.pathBuilder.moveTo(coordinates[0] ?? 0, coordinates[1] ?? 0);
-    // A single position becomes a zero-length segment, whose caps form a dot.
-    for (let offset = coordinates.length > 2 ? 2 : 0; offset < coordinates.length; offset += 2) {
+    const x = coordinates[0] ?? 0;
+    const y = coordinates[1] ?? 0;
+    // A single position becomes a zero-length line, whose caps form a dot.
+    if (coordinates.length <= 4) return canvas.drawLine(x, y, coordinates[2] ?? x, coordinates[3] ?? y, paint);
+    this.pathBuilder.moveTo(x, y);
+    for (let offset = 2; offset < coordinates.length; offset += 2) {
       this.pathBuilder.lineTo(coordinates[offset] ?? 0, coordinates[offset + 1] ?? 0);
     }
     const path = this.pathBuilder.detach();
@@ -110,28 +139,14 @@ export class Painter {
     this.drawPolyline(canvas, stretched, paint);
   }
 
-  private drawSpecks(canvas: SkCanvas, { rect }: Region, { coordinates, width }: Mark, paint: SkPaint): void {
-    const points: SkPoint[] = [];
-    const right = rect.x + rect.width;
-    const bottom = rect.y + rect.height;
-    for (let offset = 0; offset < coordinates.length; offset += 2) {
-      const x = coordinates[offset] ?? 0;
-      const y = coordinates[offset + 1] ?? 0;
-      if (x + width > rect.x && x - width < right && y + width > rect.y && y - width < bottom) points.push({ x, y });
-    }
-    // On phones, drawPoints throws for an empty list.
-    if (points.length > 0) canvas.drawPoints(POINT_MODE_POINTS, points, paint);
-  }
-
   /** Dabs land on whole pixels, where Skia blends rows of the sprite without resampling it. */
-  private drawDabs(canvas: SkCanvas, region: Region, { coordinates, width, color, opacity = 1 }: Mark): void {
-    const { rect, scale } = region;
+  private drawDabs(canvas: SkCanvas, { rect, scale }: Region, { coordinates, width, color, opacity = 1 }: Mark): void {
     const diameter = Math.ceil(width * scale);
     const sprite = this.textures.getDab(color, opacity, diameter);
     for (let offset = 0; offset < coordinates.length; offset += 2) {
       const x = Math.round(((coordinates[offset] ?? 0) - rect.x) * scale - diameter / 2);
       const y = Math.round(((coordinates[offset + 1] ?? 0) - rect.y) * scale - diameter / 2);
-      if (x > -diameter && x < region.width && y > -diameter && y < region.height) canvas.drawImage(sprite, x, y);
+      canvas.drawImage(sprite, x, y);
     }
   }
 }

@@ -1,5 +1,8 @@
 import type { Rect } from '@halfsies/shared';
 
+/** Antialiasing and rounding to whole pixels reach this many bitmap pixels beyond a mark's geometry. */
+export const EDGE_PIXELS = 2;
+
 /** The part `rect` of the canvas as a bitmap of `width` by `height`, at `scale` bitmap pixels per canvas pixel. */
 export type Region = Readonly<{ rect: Rect; scale: number; width: number; height: number }>;
 

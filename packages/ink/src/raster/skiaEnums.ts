@@ -17,6 +17,7 @@ export const ALPHA_PREMULTIPLIED: AlphaType.Premul = 2;
 export const BLEND_CLEAR: BlendMode.Clear = 0;
 export const BLEND_SOURCE: BlendMode.Src = 1;
 export const BLEND_SOURCE_IN: BlendMode.SrcIn = 5;
+export const CAP_BUTT: StrokeCap.Butt = 0;
 export const CAP_ROUND: StrokeCap.Round = 1;
 export const CAP_SQUARE: StrokeCap.Square = 2;
 export const CLIP_DIFFERENCE: ClipOp.Difference = 0;

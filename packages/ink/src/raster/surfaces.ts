@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
-import type { Pixels, SkiaApi } from '../types';
+import type { SkiaApi } from '../types';
 import { ALPHA_PREMULTIPLIED, COLOR_RGBA } from './skiaEnums';
 
 export const BYTES_PER_PIXEL = 4;
@@ -32,7 +32,7 @@ export function renderPixels(skia: SkiaApi, { width, height }: Size, draw: (canv
   return data;
 }
 
-export function createImage(skia: SkiaApi, { width, height, data }: Pixels): SkImage {
+export function createImage(skia: SkiaApi, { width, height }: Size, data: Uint8Array): SkImage {
   const bytes = skia.Data.fromBytes(data);
   const image = skia.Image.MakeImage({ width, height, ...PIXEL_FORMAT }, bytes, width * BYTES_PER_PIXEL);
   bytes.dispose();

@@ -12,7 +12,8 @@ export function withPremultipliedSurfaces(canvasKit: CanvasKit): CanvasKit {
     colorType: canvasKit.ColorType.RGBA_8888,
     colorSpace: canvasKit.ColorSpace.SRGB,
   };
-  const derived = Object.create(canvasKit) as CanvasKit;
-  derived.MakeSurface = (width, height) => factorySurface?.makeSurface({ width, height, ...format }) ?? null;
-  return derived;
+  function createSurface(width: number, height: number) {
+    return factorySurface?.makeSurface({ width, height, ...format });
+  }
+  return Object.create(canvasKit, { MakeSurface: { value: createSurface } }) as CanvasKit;
 }

@@ -1,5 +1,4 @@
-import { CANVAS_HEIGHT, CANVAS_WIDTH, ZONE_WIDTH } from '@halfsies/shared';
-import { CANVAS_RECT } from '../geometry/bounds';
+import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH, ZONE_WIDTH } from '@halfsies/shared';
 import { InkLayer, TILE_SIZE } from '../layers/InkLayer';
 import { Painter } from '../raster/Painter';
 import { BYTES_PER_PIXEL } from '../raster/surfaces';

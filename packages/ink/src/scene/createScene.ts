@@ -1,7 +1,7 @@
-import { CANVAS_HEIGHT, CANVAS_WIDTH, clamp, type Zone } from '@halfsies/shared';
+import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH, clamp, type Zone } from '@halfsies/shared';
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { colord } from 'colord';
-import { CANVAS_RECT, containsRect } from '../geometry/bounds';
+import { containsRect } from '../geometry/bounds';
 import { InkLayer } from '../layers/InkLayer';
 import { Painter } from '../raster/Painter';
 import { CLIP_DIFFERENCE, CLIP_INTERSECT } from '../raster/skiaEnums';
@@ -85,6 +85,10 @@ export function createScene(skia: SkiaApi): Scene {
       });
       return colord({ r, g, b }).toHex().toUpperCase();
     },
+
+    exportCache: (zone) => baseLayer.zones[zone].baked.exportCache(),
+
+    importCache: (zone, bytes) => baseLayer.zones[zone].baked.importCache(bytes),
 
     dispose() {
       for (const resource of [baseLayer, detailLayer, nextDetailLayer, gridPainter, painter]) resource?.dispose();
