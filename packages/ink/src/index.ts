@@ -7,3 +7,4 @@ export { drawBrushPreview } from './scene/drawBrushPreview';
 export { NEON_GROUND_COLOR, PAPER_COLOR } from './scene/ground';
 export * from './input';
 export * from './replay';
+export * from './view';

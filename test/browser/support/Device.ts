@@ -1,8 +1,7 @@
+import { computeViewport, toStageRect, type Point, type ViewChoice } from '@halfsies/ink';
 import type { Rect, Zone } from '@halfsies/shared';
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 import { PNG } from 'pngjs';
-import { toStageRect, type Point } from '../../../apps/mobile/src/features/canvas/lib/geometry';
-import { computeViewport, type ViewChoice } from '../../../apps/mobile/src/features/canvas/lib/viewport';
 import { listColors, readPixelColor, type Bitmap } from './pixels';
 
 /** In canvas pixels. */

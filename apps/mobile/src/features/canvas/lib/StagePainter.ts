@@ -1,11 +1,9 @@
-import type { Grid, Scene, SkiaApi } from '@halfsies/ink';
+import { toStageRect, type Grid, type Scene, type SkiaApi, type Transform, type Viewport } from '@halfsies/ink';
 import { CANVAS_RECT, ZONE_RECTS, type Rect, type Zone } from '@halfsies/shared';
 import type { LiveStroke } from '@halfsies/sync';
 import type { ClipOp, SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 import { colors } from '#shared/config';
-import { toStageRect, type Transform } from './geometry';
-import type { Viewport } from './viewport';
 
 type StageContent = { viewport: Viewport; grid: Grid; vacantZone?: Zone; partnerStrokes: readonly LiveStroke[] };
 

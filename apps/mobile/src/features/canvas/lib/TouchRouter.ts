@@ -1,5 +1,4 @@
-import { measureDistance, type Point } from './geometry';
-import type { ViewStep } from './viewport';
+import { measureDistance, type Point, type ViewStep } from '@halfsies/ink';
 
 export type Touch = Point & Readonly<{ id: number }>;
 

@@ -1,7 +1,5 @@
+import { intersectRects, STAGE_PADDING, toStageRect, type Viewport } from '@halfsies/ink';
 import { ZONE_RECTS, type Rect, type Zone } from '@halfsies/shared';
-import { intersectRects, toStageRect } from './geometry';
-import { STAGE_PADDING } from './stageLayout';
-import type { Viewport } from './viewport';
 
 /** The box that holds a tag and its status, stacked away from the canvas's top edge. */
 type TagPosition = { box: Rect; alignItems: 'flex-start' | 'flex-end'; flexDirection: 'column' | 'column-reverse' };

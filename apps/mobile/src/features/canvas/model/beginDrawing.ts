@@ -1,10 +1,16 @@
-import { getBrushOpacity, StrokeTracer } from '@halfsies/ink';
+import {
+  containsPoint,
+  getBrushOpacity,
+  intersectRects,
+  StrokeTracer,
+  toCanvasPoint,
+  type Point,
+  type Viewport,
+} from '@halfsies/ink';
 import { getOppositeZone, ZONE_RECTS, type Zone } from '@halfsies/shared';
 import type { RoomSession } from '@halfsies/sync';
 import { usePreferencesStore } from '#shared/model';
-import { containsPoint, intersectRects, toCanvasPoint, type Point } from '../lib/geometry';
 import type { TouchAction } from '../lib/TouchRouter';
-import type { Viewport } from '../lib/viewport';
 import { showZoneHint } from './zoneHint';
 
 /** A resting finger sends no events. After this long its position is fed in again, so that the line catches up. */

@@ -1,8 +1,7 @@
-import type { Scene } from '@halfsies/ink';
+import { containsPoint, toCanvasPoint, type Point, type Scene, type Transform } from '@halfsies/ink';
 import { CANVAS_RECT } from '@halfsies/shared';
 import type { RoomSession } from '@halfsies/sync';
 import { selectColor, setEyedropperActive, useEyedropperStore } from '#shared/model';
-import { containsPoint, toCanvasPoint, type Point, type Transform } from '../lib/geometry';
 import type { TouchAction } from '../lib/TouchRouter';
 import { beginDrawing } from './beginDrawing';
 import type { ViewportStore } from './viewportStore';

@@ -1,15 +1,16 @@
-import type { Zone } from '@halfsies/shared';
-import { createStore, useStore, type StoreApi } from 'zustand';
-import { createRequiredContext } from '#shared/lib';
-import type { Point, Size } from '../lib/geometry';
 import {
   applyViewStep,
   computeViewport,
+  type Point,
+  type Size,
   type ViewChoice,
   type Viewport,
   type ViewPreset,
   type ViewStep,
-} from '../lib/viewport';
+} from '@halfsies/ink';
+import type { Zone } from '@halfsies/shared';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { createRequiredContext } from '#shared/lib';
 
 type ViewportState = {
   stage: Size;

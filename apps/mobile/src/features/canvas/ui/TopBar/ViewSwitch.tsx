@@ -1,6 +1,6 @@
+import { computeViewport, type ViewPreset } from '@halfsies/ink';
 import { useOpenRoom } from '#shared/model';
 import { RadioGroup } from '#shared/ui';
-import { computeViewport, type ViewPreset } from '../../lib/viewport';
 import { useViewportState } from '../../model/viewportStore';
 
 const PRESET_LABELS: Record<ViewPreset, string> = { half: 'My half', both: 'Both' };

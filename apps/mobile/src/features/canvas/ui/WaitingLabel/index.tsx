@@ -1,9 +1,8 @@
+import { PARTNER_STRIP_WIDTH, toStageRect } from '@halfsies/ink';
 import { GUEST_ZONE, ZONE_RECTS } from '@halfsies/shared';
 import { Text } from 'dripsy';
 import { useRoomSessionState } from '#shared/model';
 import { findVacantZone } from '../../lib/findVacantZone';
-import { toStageRect } from '../../lib/geometry';
-import { PARTNER_STRIP_WIDTH } from '../../lib/viewport';
 import { useViewportState } from '../../model/viewportStore';
 import { StageBox } from '../StageBox';
 

@@ -49,7 +49,6 @@ export function ColorSheet({ onClose }: Props) {
           isInvalid={!isValid}
           autoCapitalize="characters"
           enterKeyHint="done"
-          selectTextOnFocus
           onChangeText={(text) => setDraft(setDraftText(draft, text))}
           onSubmitEditing={applyDraft}
         />

@@ -1,0 +1,75 @@
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { TouchRouter } from './TouchRouter';
+
+function createRouter() {
+  const outcomes = [];
+  const moveView = vi.fn();
+  const beginAction = () => ({
+    move: () => {},
+    finish: () => outcomes.push('finished'),
+    cancel: () => outcomes.push('cancelled'),
+  });
+  return { router: new TouchRouter({ beginAction, moveView, settleView: () => {} }), outcomes, moveView };
+}
+
+function drawDeliberateLine(router) {
+  router.handleDown({ id: 0, x: 0, y: 0 }, false);
+  vi.advanceTimersByTime(1_000);
+  router.handleMove({ id: 0, x: 200, y: 0 });
+}
+
+describe('TouchRouter', () => {
+  beforeEach(() => vi.useFakeTimers());
+  afterEach(() => vi.useRealTimers());
+
+  it('keeps a deliberate line when a second finger lands', () => {
+    const { router, outcomes } = createRouter();
+    drawDeliberateLine(router);
+
+    router.handleDown({ id: 1, x: 50, y: 50 }, false);
+
+    expect(outcomes).toEqual(['finished']);
+  });
+
+  it('keeps a deliberate line when the system takes the touch over', () => {
+    const { router, outcomes } = createRouter();
+    drawDeliberateLine(router);
+
+    router.handleCancel([0]);
+
+    expect(outcomes).toEqual(['finished']);
+  });
+
+  it('draws nothing with the finger that remains after a pinch', () => {
+    const { router, outcomes } = createRouter();
+    router.handleDown({ id: 0, x: 0, y: 0 }, false);
+    router.handleDown({ id: 1, x: 100, y: 0 }, false);
+
+    router.handleUp({ id: 1, x: 100, y: 0 });
+    router.handleMove({ id: 0, x: 0, y: 200 });
+    router.handleUp({ id: 0, x: 0, y: 200 });
+
+    expect(outcomes).toEqual(['cancelled']);
+  });
+
+  it('zooms by the change in the distance between two fingers', () => {
+    const { router, moveView } = createRouter();
+    router.handleDown({ id: 0, x: 0, y: 0 }, false);
+    router.handleDown({ id: 1, x: 100, y: 0 }, false);
+
+    router.handleMove({ id: 1, x: 200, y: 0 });
+
+    expect(moveView).toHaveBeenCalledWith({ from: { x: 50, y: 0 }, to: { x: 100, y: 0 }, zoomFactor: 2 });
+  });
+
+  it('keeps a stylus drawing when the system cancels the palm', () => {
+    const { router, outcomes } = createRouter();
+    router.handleDown({ id: 0, x: 0, y: 0 }, true);
+    router.handleDown({ id: 1, x: 100, y: 100 }, true);
+
+    router.handleCancel([1]);
+    router.handleUp({ id: 0, x: 5, y: 0 });
+
+    expect(outcomes).toEqual(['finished']);
+  });
+});

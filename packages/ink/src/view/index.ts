@@ -1,0 +1,3 @@
+export * from './geometry';
+export { STAGE_PADDING } from './stageLayout';
+export * from './viewport';
