@@ -1,12 +1,4 @@
-import type { ExpoConfig } from 'expo/config';
+import 'tsx/cjs';
+import { createAppConfig } from '@halfsies/mobile/app.config';
 
-const config: ExpoConfig = {
-  name: 'Halfsies',
-  slug: 'halfsies',
-  scheme: 'halfsies',
-  userInterfaceStyle: 'dark',
-  platforms: ['ios', 'android', 'web'],
-  web: { output: 'single' },
-};
-
-export default config;
+export default createAppConfig('../../apps/mobile/assets');
