@@ -1,0 +1,55 @@
+import { networkInterfaces } from 'node:os';
+import { parseArgs } from 'node:util';
+import concurrently from 'concurrently';
+import waitOn from 'wait-on';
+import { DEV_APP_PORT, DEV_SERVER_PORT } from './mobile/ports';
+
+function findLanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flat();
+  const address =
+    process.env.LAN_ADDRESS || addresses.find((info) => info?.family === 'IPv4' && !info.internal)?.address;
+  if (address) return address;
+  console.error('--lan found no IPv4 address. Connect to a network, or set LAN_ADDRESS.');
+  process.exit(1);
+}
+
+const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
+const hostname = isLan ? findLanAddress() : 'localhost';
+const serverUrl = `http://${hostname}:${DEV_SERVER_PORT}`;
+
+const { result } = concurrently(
+  [
+    {
+      name: 'server',
+      command: 'npm run --silent dev:server',
+      env: { HOST: isLan ? '0.0.0.0' : '127.0.0.1', PORT: DEV_SERVER_PORT, PUBLIC_URL: serverUrl },
+    },
+    {
+      name: 'app',
+      command: `expo start dev/mobile --dev-client --port ${DEV_APP_PORT} --host ${isLan ? 'lan' : 'localhost'}`,
+      env: {
+        EXPO_PUBLIC_API_URL: serverUrl,
+        EXPO_OFFLINE: 1,
+        EXPO_NO_TELEMETRY: 1,
+        // Skips the download of React Native DevTools' desktop shell.
+        EXPO_UNSTABLE_HEADLESS: 1,
+      },
+    },
+  ],
+  { killOthersOn: ['success', 'failure'], prefixColors: ['magenta', 'cyan'] },
+);
+result.then(
+  () => process.exit(0),
+  () => process.exit(1),
+);
+
+await waitOn({
+  resources: [`http-get://127.0.0.1:${DEV_SERVER_PORT}/health`, `http-get://127.0.0.1:${DEV_APP_PORT}/status`],
+  proxy: false,
+});
+console.log(`
+Halfsies is running. Ctrl-C stops it.
+
+  Player one: open http://localhost:${DEV_APP_PORT}, sign in as Mina and create a room.
+  Player two: open the same address in a private window, sign in as Theo and enter the room's code.`);
+if (isLan) console.log(`  On a phone: open the development build and enter http://${hostname}:${DEV_APP_PORT}`);
