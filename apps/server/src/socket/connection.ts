@@ -9,6 +9,8 @@ import { getWebSocket } from './webSocketEngine';
 /** Past this, the reader is disconnected; it reconnects and catches up over HTTP. */
 const MAX_UNSENT_BYTES = 8 * 1024 * 1024;
 
+type EnginePacket = { data?: string | Buffer };
+
 /** A connection's subscription to one room. */
 export type Watch = {
   seat: Seat;
@@ -55,10 +57,12 @@ export class Connection {
     this.inbox = new Inbox(getWebSocket(socket.request), dispatch);
     socket.onAny((name: string, ...args: unknown[]) => this.inbox.enqueueEvent(convertToEvent(name, args)));
     socket.on('disconnect', () => this.inbox.close());
-    socket.conn.on('message', (data?: string | Buffer) => this.inbox.countReceivedBytes(data?.length ?? 0));
-    socket.conn.on('packet', () => (this.lastContactTime = performance.now()));
+    socket.conn.on('packet', (packet: EnginePacket) => {
+      this.lastContactTime = performance.now();
+      this.inbox.countReceivedBytes(packet.data?.length ?? 0);
+    });
     socket.conn.on('drain', () => (this.unsentBytes = 0));
-    socket.conn.on('packetCreate', (packet: { data?: string }) => this.countUnsentBytes(packet.data?.length ?? 0));
+    socket.conn.on('packetCreate', (packet: EnginePacket) => this.countUnsentBytes(packet.data?.length ?? 0));
   }
 
   get isOpen(): boolean {

@@ -17,7 +17,7 @@ import type { SocketServer } from './types';
 const MAX_LIVE_STROKES_PER_CONNECTION = 16;
 
 function convertToDraft({ header, encoder }: LiveStroke): Draft {
-  return { ...header, points: [...encoder.points] };
+  return { points: [...encoder.points], ...header };
 }
 
 /** Holds strokes in memory while they are being drawn, and relays them to the room's other devices. */
@@ -41,13 +41,14 @@ export class LiveStrokeRelay {
       this.broadcastCancel(connection, oldestStroke.header);
     }
 
+    const { code, id, zone, brush, color, size, opacity, seed, points } = draft;
     const stroke: LiveStroke = {
-      header: { ...draft, seat: undefined },
+      header: { code, id, zone, brush, color, size, opacity, seed },
       encoder: new PointEncoder(),
-      recipients: socket.to(getLiveChannel(draft.code)),
+      recipients: socket.to(getLiveChannel(code)),
     };
-    stroke.encoder.appendBatch(clampPointsToZone(draft.points, draft.zone));
-    liveStrokes.set(draft.id, stroke);
+    stroke.encoder.appendBatch(clampPointsToZone(points, zone));
+    liveStrokes.set(id, stroke);
     stroke.recipients.emit('stroke:start', convertToDraft(stroke));
   }
 

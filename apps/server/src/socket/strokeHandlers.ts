@@ -31,8 +31,8 @@ function broadcastChange(sender: DeviceSocket, change: StrokeChange, record: Str
   sender
     .to(roomChannel)
     .except(seatChannel)
-    .emit('stroke:end', { ...stroke, mine: false });
-  sender.to(seatChannel).emit('stroke:end', { ...stroke, mine: true });
+    .emit('stroke:end', { mine: false, ...stroke });
+  sender.to(seatChannel).emit('stroke:end', { mine: true, ...stroke });
 }
 
 /** Commits `change` and, unless it was a repeat, broadcasts it. Returns the stored stroke, if there is one. */
@@ -79,19 +79,19 @@ async function settleLiveStroke(
 
 export async function endStroke(context: SocketContext, connection: Connection, draft: Draft) {
   const points = clampPointsToZone(draft.points, draft.zone);
-  const stroke = await settleLiveStroke(context, connection, { ...draft, points, type: 'draft', isPartial: false });
+  const stroke = await settleLiveStroke(context, connection, { type: 'draft', isPartial: false, ...draft, points });
   return getStoredFields(requireStroke(stroke));
 }
 
 export async function cancelStroke(context: SocketContext, connection: Connection, reference: StrokeReference) {
-  const stroke = await settleLiveStroke(context, connection, { ...reference, type: 'cancel' });
+  const stroke = await settleLiveStroke(context, connection, { type: 'cancel', ...reference });
   if (stroke && !stroke.isPartial) return {};
   context.relay.broadcastCancel(connection, reference);
   return { rev: stroke?.rev };
 }
 
 export async function changeStrokeStatus(context: SocketContext, connection: Connection, change: StatusChange) {
-  const stroke = await storeChange(context, connection, { ...change, type: 'status' });
+  const stroke = await storeChange(context, connection, { type: 'status', ...change });
   return { rev: requireStroke(stroke).rev };
 }
 
@@ -105,7 +105,7 @@ export function releaseLiveStrokes(context: SocketContext, connection: Connectio
       relay.broadcastCancel(connection, draft);
       continue;
     }
-    storeChange(context, connection, { ...draft, seat, type: 'draft', isPartial: true }).catch((error: unknown) => {
+    storeChange(context, connection, { type: 'draft', isPartial: true, ...draft, seat }).catch((error: unknown) => {
       relay.broadcastCancel(connection, draft);
       logger.warn({ err: error }, 'Failed to store a partial stroke');
     });

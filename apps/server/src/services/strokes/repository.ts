@@ -47,7 +47,7 @@ export async function loadLockedRooms(tx: Queryable, references: StrokeReference
 function listChangedStrokes(room: LockedRoom) {
   return [...room.strokes.values()]
     .filter((stroke) => stroke.rev > room.storedRev)
-    .map((stroke) => ({ ...room.unsavedContents.get(stroke.id), ...stroke }));
+    .map((stroke) => Object.assign({}, room.unsavedContents.get(stroke.id), stroke));
 }
 
 /** Writes all modifications of the working copies with one statement. */

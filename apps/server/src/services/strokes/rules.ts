@@ -25,7 +25,7 @@ function assertZoneCapacity(room: LockedRoom, zone: Zone, addedStrokeCount: numb
 
 function putStroke(room: LockedRoom, fields: Omit<StrokeRecord, 'rev'>): ChangeResult {
   room.rev += 1;
-  const stroke = { ...fields, rev: room.rev };
+  const stroke = Object.assign(fields, { rev: room.rev });
   room.strokes.set(stroke.id, stroke);
   return { stroke, isChanged: true };
 }
