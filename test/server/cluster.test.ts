@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { describe, expect, it, onTestFinished } from 'vitest';
-import { createTestDatabase } from '../support/database';
+import { beforeAll, describe, expect, it } from 'vitest';
+import { createTestDatabase, type TestDatabase } from '../support/database';
 import { startServerProcess, startTestServer } from '../support/server';
 import { startTcpProxy } from '../support/tcpProxy';
 import { createTestUser } from '../support/users';
@@ -26,10 +26,10 @@ async function checkRedisReachable() {
   return connection.status === 'fulfilled';
 }
 
-/** Starts two servers at once on an empty database, with the host on the first and the guest on the second. */
+let database: TestDatabase;
+
+/** Starts two servers at once, with the host on the first and the guest on the second. */
 async function startCluster(startSecondServer = startTestServer) {
-  const database = await createTestDatabase();
-  onTestFinished(database.drop);
   const redisProxy = await stopAfterTest(startTcpProxy(REDIS_URL));
   const options = { databaseUrl: database.url, redisUrl: redisProxy.url };
   const servers = await Promise.all([
@@ -49,6 +49,11 @@ function waitForRelay(sender, receiver) {
 }
 
 describe.skipIf(!(await checkRedisReachable()))('two servers with Redis', { timeout: 60_000 }, () => {
+  beforeAll(async () => {
+    database = await createTestDatabase();
+    return database.drop;
+  });
+
   it('relays live and stored changes', async () => {
     const { host, guest } = await startCluster();
     const draft = await host.startStroke();
