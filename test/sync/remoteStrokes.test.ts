@@ -62,8 +62,32 @@ test('a stroke that was cancelled during an outage is removed after the reconnec
   expect(getLiveIds(guest.session)).toEqual([id]);
 
   await guest.setOnline(true);
+  await vi.advanceTimersByTimeAsync(1_000);
 
   expect(getLiveIds(guest.session)).toEqual([]);
+});
+
+test('a stroke that the server never stored is removed once its author is offline', async () => {
+  const { guest, id } = await startLiveStroke();
+  const presence = { zone: 'left', online: false, lastSeen: new Date().toISOString(), graceMs: 5_000 };
+  guest.connection.deliverBroadcast('presence', presence);
+
+  await vi.advanceTimersByTimeAsync(5_000);
+  expect(getLiveIds(guest.session)).toEqual([id]);
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(getLiveIds(guest.session)).toEqual([]);
+});
+
+test('a stroke stays live through a resync', async () => {
+  const { guest, id } = await startLiveStroke();
+  const liveCounts = new Set<number>();
+  guest.session.onLiveStrokesChange(() => liveCounts.add(guest.session.getLiveStrokes().length));
+
+  guest.client.resync();
+  await vi.advanceTimersByTimeAsync(5_000);
+
+  expect(liveCounts).toEqual(new Set([1]));
+  expect(getLiveIds(guest.session)).toEqual([id]);
 });
 
 test('a stroke that grew during an outage is complete after the reconnect', async () => {

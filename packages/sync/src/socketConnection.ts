@@ -18,13 +18,15 @@ export function createSocketConnection({ url, token }: { url: string; token: str
   const status = createStore<ConnectionStatus>(() => 'connecting');
   const broadcasts = createNanoEvents();
   const retryTimer = new Timer();
+  // Lets the server close the previous socket, whose delayed events could otherwise arrive after the resent ones.
+  const instanceId = Math.random().toString(36).slice(2);
   let failureCount = 0;
   let isClosed = false;
   let socket = openSocket();
 
   function openSocket(): Socket {
     return io(url, {
-      auth: { token },
+      auth: { token, instanceId },
       transports: ['websocket'],
       timeout: CONNECT_TIMEOUT_MS,
       forceNew: true,

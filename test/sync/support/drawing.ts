@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { ZONE_RECTS, type Draft, type StrokeStyle, type Zone } from '@halfsies/shared';
+import { ZONE_RECTS, type StrokeStyle, type Zone } from '@halfsies/shared';
 import type { RoomSession } from '@halfsies/sync';
 
 export const MARKER: StrokeStyle = { brush: 'marker', color: '#112233', size: 8, opacity: 1 };
@@ -32,8 +31,4 @@ export function getVisibleIds(session: RoomSession, zone: Zone = 'left') {
 
 export function getLiveIds(session: RoomSession) {
   return session.getLiveStrokes().map(({ content }) => content.id);
-}
-
-export function createDraft(code: string, zone: Zone = 'left'): Draft {
-  return { ...MARKER, code, id: randomUUID(), zone, seed: 1, points: [ZONE_RECTS[zone].x + 10, 20, 0, 5, 5, 16] };
 }

@@ -4,10 +4,14 @@ import {
   type PointBatch,
   type Stroke,
   type StrokeContent,
+  type Zone,
 } from '@halfsies/shared';
 import { Timer } from '../timer';
 import type { LiveStroke } from '../types';
 import { GrowingStroke } from './growingStroke';
+
+/** The server repeats a live stroke's start just after it acknowledges a join. Waiting for that avoids a flicker. */
+const EXPIRY_DELAY_MS = 500;
 
 type Options = {
   /** True for a stroke drawn on this device, which the server may still hold as live on the previous transport. */
@@ -21,7 +25,8 @@ type RemoteStroke = {
   stroke: GrowingStroke;
   /** The rev of the part that the server had stored when the author resumed the stroke on a new connection. */
   storedRev: number | undefined;
-  stallTimer: Timer;
+  /** Stalls or expires the stroke, unless a batch restarts it first. */
+  timer: Timer;
   isStale: boolean;
 };
 
@@ -38,7 +43,7 @@ export class RemoteStrokes {
   /** Replaces a live stroke with the same id: a start is repeated, with all points so far, after a reconnect. */
   startStroke(content: StrokeContent, storedRev: number | undefined): void {
     if (this.options.isLocal(content.id)) return;
-    const remote = { stroke: new GrowingStroke(content), storedRev, stallTimer: new Timer(), isStale: false };
+    const remote = { stroke: new GrowingStroke(content), storedRev, timer: new Timer(), isStale: false };
     remote.stroke.appendBatch(content.points);
     this.deleteStroke(content.id);
     this.remoteStrokes.set(content.id, remote);
@@ -83,10 +88,17 @@ export class RemoteStrokes {
     for (const remote of this.remoteStrokes.values()) remote.isStale = true;
   }
 
-  /** Call once the copy has caught up: a stroke that is neither live nor stored by then was cancelled. */
-  cancelStaleStrokes(): void {
-    for (const [strokeId, { isStale }] of this.remoteStrokes) {
-      if (isStale) this.cancelStroke(strokeId);
+  /** Call once the copy has caught up: a stroke that is neither stored nor started again was cancelled. */
+  expireStaleStrokes(): void {
+    for (const remote of this.remoteStrokes.values()) {
+      if (remote.isStale) this.startExpiryTimer(remote);
+    }
+  }
+
+  /** Call when the zone's member is offline: a server process that crashes drops its live strokes without an event. */
+  expireZoneStrokes(zone: Zone): void {
+    for (const remote of this.remoteStrokes.values()) {
+      if (remote.stroke.content.zone === zone) this.startExpiryTimer(remote);
     }
   }
 
@@ -95,12 +107,17 @@ export class RemoteStrokes {
   }
 
   private deleteStroke(strokeId: string): boolean {
-    this.remoteStrokes.get(strokeId)?.stallTimer.stop();
+    this.remoteStrokes.get(strokeId)?.timer.stop();
     return this.remoteStrokes.delete(strokeId);
   }
 
-  private restartStallTimer({ stroke, stallTimer }: RemoteStroke): void {
-    stallTimer.start(STROKE_STALL_TIMEOUT_MS, () => {
+  private startExpiryTimer(remote: RemoteStroke): void {
+    remote.isStale = false;
+    remote.timer.start(EXPIRY_DELAY_MS, () => this.cancelStroke(remote.stroke.content.id));
+  }
+
+  private restartStallTimer({ stroke, timer }: RemoteStroke): void {
+    timer.start(STROKE_STALL_TIMEOUT_MS, () => {
       stroke.isStalled = true;
       this.options.onStrokeChange(stroke.content.id);
     });

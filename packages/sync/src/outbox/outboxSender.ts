@@ -8,7 +8,7 @@ const MAX_UNACKNOWLEDGED_ENTRIES = 100;
 const MAX_UNACKNOWLEDGED_POINTS = 20_000;
 
 /** The entries that await an acknowledgement on one transport. */
-type SendWindow = { entries: Set<OutboxEntry>; pointCount: number; isOpen: boolean };
+type SendWindow = { entries: Set<OutboxEntry>; pointCount: number; isOpen: boolean; lastRequest?: Promise<unknown> };
 
 /** Records an acknowledgement. The entry stays in the outbox until the promise resolves. */
 type AcknowledgementHandler = (entry: OutboxEntry, acknowledgement: Acknowledgement<Change['name']>) => Promise<void>;
@@ -67,7 +67,10 @@ export class OutboxSender {
     window.entries.add(entry);
     window.pointCount += pointCount;
 
-    const acknowledgement = await this.connection.sendRequest(name, payload).catch(() => null);
+    // The server may acknowledge the changes of one commit in any order, so each waits for the one before it.
+    const request = Promise.all([this.connection.sendRequest(name, payload), window.lastRequest]).then(([own]) => own);
+    window.lastRequest = request;
+    const acknowledgement = await request.catch(() => null);
     if (!acknowledgement) {
       // The transport has failed. No later entry may overtake this one on it.
       window.isOpen = false;

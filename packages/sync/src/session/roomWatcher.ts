@@ -1,5 +1,6 @@
 import {
   ERROR_MESSAGES,
+  getOppositeZone,
   type BroadcastName,
   type BroadcastPayloads,
   type ErrorBody,
@@ -31,7 +32,7 @@ export class RoomWatcher {
   private subscriptions: Unsubscribe[] = [];
 
   constructor(private readonly options: Options) {
-    this.presence = new PartnerPresence(options.onChange);
+    this.presence = new PartnerPresence(() => this.publishPresence());
     this.catchUp = new CatchUp(options.copy, options.fetchStrokePage);
   }
 
@@ -91,7 +92,14 @@ export class RoomWatcher {
 
   private reconcileWithCopy(): void {
     this.catchUp.setEnabled(this.isJoined);
-    if (this.isJoined && !this.options.copy.isBehind) this.options.remoteStrokes.cancelStaleStrokes();
+    if (this.isJoined && !this.options.copy.isBehind) this.options.remoteStrokes.expireStaleStrokes();
+  }
+
+  private publishPresence(): void {
+    const { copy, remoteStrokes, onChange } = this.options;
+    const isPartnerOffline = this.isJoined && !this.presence.isOnline;
+    if (isPartnerOffline && copy.room) remoteStrokes.expireZoneStrokes(getOppositeZone(copy.room.zone));
+    onChange();
   }
 
   private setError(error: ErrorBody): void {

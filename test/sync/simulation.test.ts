@@ -1,0 +1,17 @@
+import { Simulation } from './simulation/simulation';
+import { generateSteps } from './simulation/steps';
+import { serverTest as test } from './support/serverTest';
+
+const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
+const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
+const STEP_COUNT = Number(process.env.SIMULATION_STEP_COUNT ?? 100);
+
+const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+
+test.for(seeds)(
+  'seed %i: every device and the database match the model',
+  { concurrent: true, timeout: 120_000 },
+  async (seed, { ownServer, databaseProxy, startDevice }) => {
+    await new Simulation(ownServer, databaseProxy, startDevice).runSteps(generateSteps(seed, STEP_COUNT));
+  },
+);
