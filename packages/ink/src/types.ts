@@ -30,14 +30,16 @@ export interface Scene {
   rasterize(budgetMs: number): boolean;
   /** The fraction of the finished strokes that are baked. */
   getProgress(): number;
+  /** Changes when a long bake has a partial result to show. Between changes, drawing again is wasted work. */
+  getBakeRevision(): number;
   /** Draws ground, grid and ink in canvas coordinates; the caller sets the transform. */
   draw(canvas: SkCanvas, options: SceneDrawOptions): void;
   /** The `#RRGGBB` of ink over ground at a canvas position. */
   getColorAt(x: number, y: number): string;
   /** A zone's baked pixels, up to 5.6 MB, for a later `importCache`. Undefined while the zone is being baked. */
   exportCache(zone: Zone): Uint8Array | undefined;
-  /** Skips most of a zone's pending bake. Call it after `setStrokes`. Returns false for a cache that does not match. */
-  importCache(zone: Zone, bytes: Uint8Array): boolean;
+  /** After `setStrokes`, skips most of a zone's bake. Returns the number of cached strokes, or 0 on a mismatch. */
+  importCache(zone: Zone, bytes: Uint8Array): number;
   dispose(): void;
 }
 
@@ -45,7 +47,10 @@ export interface Scene {
 export type Pixels = Readonly<{ width: number; height: number; data: Uint8Array<ArrayBuffer> }>;
 
 /** An off-screen picture of the whole canvas, without a grid. */
-export interface PictureRenderer extends Pick<Scene, 'setStrokes' | 'rasterize' | 'getProgress' | 'dispose'> {
+export interface PictureRenderer extends Pick<
+  Scene,
+  'setStrokes' | 'rasterize' | 'getProgress' | 'importCache' | 'dispose'
+> {
   /** The opaque picture as far as it has been rasterized. */
   readPixels(): Pixels;
 }

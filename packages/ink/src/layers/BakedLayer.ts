@@ -24,6 +24,9 @@ function countCommonStrokes(a: readonly StrokeContent[], b: readonly StrokeConte
 
 /** Keeps tiles equal to a list of finished strokes, repainting only the tiles that a change touches. */
 export class BakedLayer {
+  /** Increases each time that baked pixels become visible. */
+  revision = 0;
+
   private strokes: readonly StrokeContent[] = [];
   private nextIndex = 0;
   /** Set while the stroke at `nextIndex` is partly painted. */
@@ -80,13 +83,13 @@ export class BakedLayer {
     return this.hasPendingWork ? undefined : encodeLayerCache(this.skia, this.tiles, this.strokes);
   }
 
-  /** Returns false, and changes nothing, unless a bake is running and the cache is of a prefix of the strokes. */
-  importCache(bytes: Uint8Array): boolean {
-    const checkpoints = this.hasPendingWork && decodeLayerCache(this.skia, this.tiles, this.strokes, bytes);
-    if (!checkpoints) return false;
-    checkpoints.forEach((checkpoint, tile) => tile.restoreCheckpoint(checkpoint));
+  /** Returns the cache's stroke count, or 0 if no bake is running or the cache is not of a prefix of the strokes. */
+  importCache(bytes: Uint8Array): number {
+    const cache = this.hasPendingWork && decodeLayerCache(this.skia, this.tiles, this.strokes, bytes);
+    if (!cache) return 0;
+    cache.checkpoints.forEach((checkpoint, tile) => tile.restoreCheckpoint(checkpoint));
     this.resumeFromTiles();
-    return true;
+    return cache.strokeCount;
   }
 
   /** Returns false if no tile needed the stroke. */
@@ -125,6 +128,7 @@ export class BakedLayer {
 
   private publish(tiles: readonly Tile[]): void {
     tiles.forEach((tile) => tile.publish());
+    this.revision++;
     this.publishedCount = Math.max(this.publishedCount, this.nextIndex);
     this.lastPublishTime = performance.now();
   }

@@ -2,8 +2,9 @@ import { ZONE_RECTS, ZONES, type Rect, type StrokeContent, type Zone } from '@ha
 import type { SkCanvas } from '@shopify/react-native-skia';
 import { hasOverlap } from '../geometry/bounds';
 import type { Painter } from '../raster/Painter';
-import { FILTER_LINEAR, FILTER_NEAREST, MIPMAP_LINEAR, MIPMAP_NONE } from '../raster/skiaEnums';
+import { FILTER_LINEAR, FILTER_NEAREST, MIPMAP_NEAREST, MIPMAP_NONE } from '../raster/skiaEnums';
 import type { SceneView, ZoneStrokes } from '../types';
+import { Tile } from './Tile';
 import { getTileRegions } from './tileRegions';
 import { ZoneLayer } from './ZoneLayer';
 
@@ -24,11 +25,12 @@ export class InkLayer {
     painter: Painter,
     readonly rect: Rect,
     readonly scale: number,
-    tileSize = TILE_SIZE,
+    { tileSize = TILE_SIZE, savesCheckpoints = true } = {},
   ) {
     function createZoneLayer(zone: Zone): ZoneLayer {
       const regions = getTileRegions(zone, scale, tileSize).filter((region) => hasOverlap(region.rect, rect));
-      return new ZoneLayer(painter, regions, scale);
+      const tiles = regions.map((region) => new Tile(painter, region, savesCheckpoints));
+      return new ZoneLayer(painter, tiles, scale);
     }
     this.zones = { left: createZoneLayer('left'), right: createZoneLayer('right') };
     this.bakeOrder = Object.values(this.zones);
@@ -52,6 +54,10 @@ export class InkLayer {
       .includes(true);
   }
 
+  get revision(): number {
+    return this.zones.left.baked.revision + this.zones.right.baked.revision;
+  }
+
   getProgress(): number {
     const pendingCount = this.zones.left.baked.pendingCount + this.zones.right.baked.pendingCount;
     return 1 - pendingCount / Math.max(1, this.strokeCount, pendingCount);
@@ -63,7 +69,7 @@ export class InkLayer {
     const layer = this.zones[zone];
     const origin = ZONE_RECTS[zone];
     const filter = view.pixelScale === scale ? FILTER_NEAREST : FILTER_LINEAR;
-    const mipmap = view.pixelScale / scale < MIPMAP_THRESHOLD ? MIPMAP_LINEAR : MIPMAP_NONE;
+    const mipmap = view.pixelScale / scale < MIPMAP_THRESHOLD ? MIPMAP_NEAREST : MIPMAP_NONE;
     canvas.save();
     canvas.translate(origin.x, origin.y);
     canvas.scale(1 / scale, 1 / scale);

@@ -29,6 +29,7 @@ export class Tile {
   constructor(
     private readonly painter: Painter,
     readonly region: Region,
+    private readonly savesCheckpoints: boolean,
   ) {}
 
   /** True while a rewind has left the bitmap with fewer strokes than the published image. */
@@ -39,7 +40,7 @@ export class Tile {
   /** Paints a mark of the stroke at `index` in a list of `totalCount` strokes. */
   drawMark(mark: BoundedMark, index: number, totalCount: number): void {
     if (this.paintedCount <= index) {
-      this.saveCheckpointIfDue(index, totalCount);
+      if (this.savesCheckpoints) this.saveCheckpointIfDue(index, totalCount);
       this.paintedCount = index + 1;
       this.strokesSinceCheckpoint++;
     }

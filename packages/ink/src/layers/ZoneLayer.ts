@@ -1,25 +1,22 @@
 import type { StrokeContent } from '@halfsies/shared';
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Painter } from '../raster/Painter';
-import type { Region } from '../raster/Region';
 import { BakedLayer } from './BakedLayer';
 import { LiveStrokeLayer } from './LiveStrokeLayer';
-import { Tile } from './Tile';
+import type { Tile } from './Tile';
 
 /** The ink of one zone at one scale: the baked strokes, and a stack of live strokes above them. */
 export class ZoneLayer {
-  readonly tiles: readonly Tile[];
   readonly baked: BakedLayer;
   private liveStrokes: readonly StrokeContent[] = [];
   private liveLayers: LiveStrokeLayer[] = [];
 
   constructor(
     private readonly painter: Painter,
-    regions: readonly Region[],
+    readonly tiles: readonly Tile[],
     private readonly scale: number,
   ) {
-    this.tiles = regions.map((region) => new Tile(painter, region));
-    this.baked = new BakedLayer(painter.skia, this.tiles, scale);
+    this.baked = new BakedLayer(painter.skia, tiles, scale);
   }
 
   setStrokes(finished: readonly StrokeContent[], live: readonly StrokeContent[]): void {

@@ -27,7 +27,7 @@ test.each([
   ['recent strokes undone', strokes.slice(0, -20)],
 ])('with %s, a cache gives the pixels of a fresh load', (_, currentStrokes) => {
   const scene = openScene(currentStrokes);
-  expect(scene.importCache('left', cache)).toBe(true);
+  expect(scene.importCache('left', cache)).toBeGreaterThan(0);
   scene.rasterize(Infinity);
   expect(hashPixels(captureScene(scene))).toBe(hashPixels(renderStrokes(currentStrokes)));
 });
@@ -45,7 +45,7 @@ test.each([
   ['is empty', strokes, new Uint8Array()],
   ['has another version', strokes, cache.with(0, 255)],
 ])('a cache that %s is refused', (_, currentStrokes, bytes) => {
-  expect(openScene(currentStrokes).importCache('left', bytes)).toBe(false);
+  expect(openScene(currentStrokes).importCache('left', bytes)).toBe(0);
 });
 
 test('a zone that is being baked has no cache', () => {

@@ -53,10 +53,10 @@ export function decodeLayerCache(
   tiles: readonly Tile[],
   strokes: readonly StrokeContent[],
   bytes: Uint8Array,
-): Map<Tile, Checkpoint> | undefined {
+): { strokeCount: number; checkpoints: Map<Tile, Checkpoint> } | undefined {
   let offset = (HEADER_WORDS + WORDS_PER_TILE * tiles.length) * Uint32Array.BYTES_PER_ELEMENT;
   if (bytes.length < offset) return undefined;
-  const [version, strokeCount, hash, ...tileWords] = new Uint32Array(bytes.slice(0, offset).buffer);
+  const [version, strokeCount = 0, hash, ...tileWords] = new Uint32Array(bytes.slice(0, offset).buffer);
   if (version !== CACHE_VERSION || hash !== hashStrokes(strokes.slice(0, strokeCount))) return undefined;
   const inkedTiles = tiles.filter((_, index) => tileWords[WORDS_PER_TILE * index + 1] === 1);
   if (bytes.length !== inkedTiles.reduce((sum, tile) => sum + getImageByteLength(tile), offset)) return undefined;
@@ -68,10 +68,11 @@ export function decodeLayerCache(
     return createImage(skia, tile.region, data);
   }
 
-  return new Map(
+  const checkpoints = new Map<Tile, Checkpoint>(
     tiles.map((tile, index) => {
       const image = inkedTiles.includes(tile) ? readNextImage(tile) : undefined;
       return [tile, { strokeCount: tileWords[WORDS_PER_TILE * index] ?? 0, image }];
     }),
   );
+  return { strokeCount, checkpoints };
 }

@@ -27,6 +27,7 @@ export const FILTER_LINEAR: FilterMode.Linear = 1;
 export const FILTER_NEAREST: FilterMode.Nearest = 0;
 export const JOIN_ROUND: StrokeJoin.Round = 1;
 export const MIPMAP_LINEAR: MipmapMode.Linear = 2;
+export const MIPMAP_NEAREST: MipmapMode.Nearest = 1;
 export const MIPMAP_NONE: MipmapMode.None = 0;
 export const POINT_MODE_POINTS: PointMode.Points = 0;
 export const STYLE_STROKE: PaintStyle.Stroke = 1;

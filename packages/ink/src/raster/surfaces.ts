@@ -1,11 +1,10 @@
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 import type { SkiaApi } from '../types';
+import type { Size } from '../view/geometry';
 import { ALPHA_PREMULTIPLIED, COLOR_RGBA } from './skiaEnums';
 
 export const BYTES_PER_PIXEL = 4;
 const PIXEL_FORMAT = { alphaType: ALPHA_PREMULTIPLIED, colorType: COLOR_RGBA };
-
-type Size = Readonly<{ width: number; height: number }>;
 
 /** Creates a transparent CPU surface. Its snapshots can be drawn on any thread and in any GPU context. */
 export function createSurface(skia: SkiaApi, { width, height }: Size): SkSurface {

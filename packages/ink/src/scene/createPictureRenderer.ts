@@ -9,16 +9,21 @@ import { readLayerPixels } from './readLayerPixels';
 const MIN_SCALE = 0.01;
 const MAX_SCALE = 4;
 
-/** `requestedScale` is rounded so that the divider falls between two pixels. */
-export function createPictureRenderer(skia: SkiaApi, requestedScale: number): PictureRenderer {
-  if (!(requestedScale >= MIN_SCALE && requestedScale <= MAX_SCALE)) {
-    throw new RangeError(`Expected a scale from ${MIN_SCALE} to ${MAX_SCALE}, received ${requestedScale}`);
-  }
-  const scale = Math.round(ZONE_WIDTH * requestedScale) / ZONE_WIDTH;
+/** Rounds `scale` so that the divider falls between two pixels. */
+function alignScale(scale: number): number {
+  if (scale >= MIN_SCALE && scale <= MAX_SCALE) return Math.round(ZONE_WIDTH * scale) / ZONE_WIDTH;
+  throw new RangeError(`Expected a scale from ${MIN_SCALE} to ${MAX_SCALE}, received ${scale}`);
+}
+
+/** Strokes are baked at `bakeScale` and resampled to `outputScale`. `importCache` needs a `bakeScale` of 1. */
+export function createPictureRenderer(skia: SkiaApi, outputScale: number, bakeScale = outputScale): PictureRenderer {
+  const scale = alignScale(outputScale);
+  const layerScale = alignScale(bakeScale);
   const width = Math.round(CANVAS_WIDTH * scale);
   const height = Math.round(CANVAS_HEIGHT * scale);
   const painter = new Painter(skia);
-  const layer = new InkLayer(painter, CANVAS_RECT, scale, TILE_SIZE * Math.ceil(scale));
+  const tileSize = TILE_SIZE * Math.ceil(layerScale);
+  const layer = new InkLayer(painter, CANVAS_RECT, layerScale, { tileSize, savesCheckpoints: false });
   let content = EMPTY_CONTENT;
 
   return {
@@ -31,11 +36,15 @@ export function createPictureRenderer(skia: SkiaApi, requestedScale: number): Pi
 
     getProgress: () => layer.getProgress(),
 
+    importCache: (zone, bytes) => (layerScale === 1 ? layer.zones[zone].baked.importCache(bytes) : 0),
+
     readPixels() {
       const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
       // Reading in strips avoids a second full-size bitmap, which for an HD export is 45 MB.
       for (let y = 0; y < height; y += TILE_SIZE) {
-        const strip = { x: 0, y, width, height: Math.min(TILE_SIZE, height - y) };
+        const rowCount = Math.min(TILE_SIZE, height - y);
+        const rect = { ...CANVAS_RECT, y: y / scale, height: rowCount / scale };
+        const strip = { rect, scale, width, height: rowCount };
         data.set(readLayerPixels(skia, layer, content, strip), y * width * BYTES_PER_PIXEL);
       }
       return { width, height, data };

@@ -67,6 +67,8 @@ export function createScene(skia: SkiaApi): Scene {
 
     getProgress: () => (baseLayer.getProgress() + (detailLayer ?? baseLayer).getProgress()) / 2,
 
+    getBakeRevision: () => baseLayer.revision + (detailLayer?.revision ?? 0),
+
     draw(canvas, { view, grid, vacantZone }) {
       drawOverGround(skia, canvas, { ...content, vacantZone }, (zone) => {
         if (grid) gridPainter.drawGrid(canvas, grid, view.pixelScale);
@@ -77,12 +79,8 @@ export function createScene(skia: SkiaApi): Scene {
     getColorAt(x, y) {
       const column = clamp(Math.floor(x), 0, CANVAS_WIDTH - 1);
       const row = clamp(Math.floor(y), 0, CANVAS_HEIGHT - 1);
-      const [r = 0, g = 0, b = 0] = readLayerPixels(skia, baseLayer, content, {
-        x: column,
-        y: row,
-        width: 1,
-        height: 1,
-      });
+      const region = { rect: { x: column, y: row, width: 1, height: 1 }, scale: 1, width: 1, height: 1 };
+      const [r = 0, g = 0, b = 0] = readLayerPixels(skia, baseLayer, content, region);
       return colord({ r, g, b }).toHex().toUpperCase();
     },
 

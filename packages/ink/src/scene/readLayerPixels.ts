@@ -1,15 +1,15 @@
-import type { Rect } from '@halfsies/shared';
 import type { InkLayer } from '../layers/InkLayer';
+import type { Region } from '../raster/Region';
 import { renderPixels } from '../raster/surfaces';
 import type { SkiaApi } from '../types';
 import { drawOverGround, type SceneContent } from './ground';
 
-/** Opaque RGBA of the layer's ink over the ground. `pixelRect` is in the layer's pixels. */
-export function readLayerPixels(skia: SkiaApi, layer: InkLayer, content: SceneContent, pixelRect: Rect): Uint8Array {
-  return renderPixels(skia, pixelRect, (canvas) => {
-    const view = { rect: layer.rect, pixelScale: layer.scale };
-    canvas.translate(-pixelRect.x, -pixelRect.y);
-    canvas.scale(layer.scale, layer.scale);
+/** Opaque RGBA of the layer's ink over the ground. */
+export function readLayerPixels(skia: SkiaApi, layer: InkLayer, content: SceneContent, region: Region): Uint8Array {
+  const view = { rect: region.rect, pixelScale: region.scale };
+  return renderPixels(skia, region, (canvas) => {
+    canvas.scale(region.scale, region.scale);
+    canvas.translate(-region.rect.x, -region.rect.y);
     drawOverGround(skia, canvas, content, (zone) => layer.drawZone(canvas, zone, view));
   });
 }

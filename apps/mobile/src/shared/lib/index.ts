@@ -4,6 +4,7 @@ export * from './createRequiredContext';
 export * from './encodePng';
 export type * from './imageFile';
 export * from './imageOutput';
+export * from './layerCaches';
 export * from './loadSkia';
 export * from './navigation';
 export * from './recordPicture';

@@ -5,9 +5,12 @@ import {
   type SkiaApi,
   type ZoneStrokes,
 } from '@halfsies/ink';
+import { readLayerCaches } from './layerCaches';
 
 /** Cancellation and progress (0 to 1) of a long job. */
 export type JobOptions = { signal: AbortSignal; onProgress?: (fraction: number) => void };
+
+export type RoomPicture = { code: string; strokes: ZoneStrokes };
 
 const SLICE_BUDGET_MS = 30;
 
@@ -27,13 +30,16 @@ export async function rasterizeInSlices(renderer: PictureRenderer, { signal, onP
 /** Draws the whole canvas from its strokes at `scale`, without blocking the screen. */
 export async function renderPicture(
   skia: SkiaApi,
-  strokes: ZoneStrokes,
+  { code, strokes }: RoomPicture,
   scale: number,
   options: JobOptions,
 ): Promise<Pixels> {
-  const renderer = createPictureRenderer(skia, scale);
+  // Shrinking a large room's cached layers is much faster than painting its strokes.
+  const caches = scale <= 1 ? await readLayerCaches(code) : undefined;
+  const renderer = createPictureRenderer(skia, scale, caches?.size ? 1 : scale);
   try {
     renderer.setStrokes(strokes, []);
+    caches?.forEach((bytes, zone) => renderer.importCache(zone, bytes));
     await rasterizeInSlices(renderer, options);
     return renderer.readPixels();
   } finally {

@@ -1,15 +1,15 @@
-import type { SkiaApi, ZoneStrokes } from '@halfsies/ink';
+import type { SkiaApi } from '@halfsies/ink';
 import { fromByteArray } from 'base64-js';
 import { encodePng } from './encodePng';
-import { renderPicture, type JobOptions } from './renderPicture';
+import { renderPicture, type JobOptions, type RoomPicture } from './renderPicture';
 
 /** A small picture of the canvas as a data URI for `Image`. */
 export async function renderPreviewUri(
   skia: SkiaApi,
-  strokes: ZoneStrokes,
+  picture: RoomPicture,
   scale: number,
   options: JobOptions,
 ): Promise<string> {
-  const bytes = await encodePng(await renderPicture(skia, strokes, scale, options));
+  const bytes = await encodePng(await renderPicture(skia, picture, scale, options));
   return `data:image/png;base64,${fromByteArray(bytes)}`;
 }

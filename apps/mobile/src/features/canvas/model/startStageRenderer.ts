@@ -5,6 +5,7 @@ import { usePreferencesStore } from '#shared/model';
 import type { SkiaSurfaceHandle } from '#shared/ui';
 import { findVacantZone } from '../lib/findVacantZone';
 import { createSceneView, StagePainter } from '../lib/StagePainter';
+import { SceneCache } from './SceneCache';
 import type { ViewportStore } from './viewportStore';
 
 type Options = {
@@ -18,58 +19,83 @@ type Options = {
 
 export type StageRenderer = { getColorAt: Scene['getColorAt']; stop: () => void };
 
-const RASTER_BUDGET_MS = 10;
+/** Raster time per frame while ink or the view is moving, and while nothing is. */
+const ANIMATING_BUDGET_MS = 6;
+const STATIC_BUDGET_MS = 24;
+/** Saving copies megabytes, so it waits for a pause in the drawing. */
+const CACHE_SAVE_DELAY_MS = 300;
 
 /** Draws a frame whenever the ink, the view or the grid changes. React is not involved. */
 export function startStageRenderer({ skia, surface, session, viewportStore, onProgress }: Options): StageRenderer {
   const scene = createScene(skia);
   const painter = new StagePainter(skia, scene);
+  const cache = new SceneCache(scene, session.code);
+  /** Null when something other than the bake has changed since the last presented frame. */
+  let presentedRevision: number | null = null;
   let reportedProgress = 1;
+  let saveTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function renderFrame(): boolean {
-    const sessionState = session.state.getState();
-    const liveStrokes = session.getLiveStrokes();
+  function rasterizeScene(): boolean {
+    const { strokes, isHydrated } = session.state.getState();
+    const liveStrokes = session.getLiveStrokes().map((stroke) => stroke.content);
     const { viewport, isMoving } = viewportStore.getState();
-    const { gridType, gridSpacing } = usePreferencesStore.getState();
-
-    scene.setStrokes(
-      sessionState.strokes,
-      liveStrokes.map((stroke) => stroke.content),
-    );
+    scene.setStrokes(strokes, liveStrokes);
+    if (isHydrated) cache.importLayers();
     if (!isMoving) scene.setDetailView(createSceneView(viewport.transform, viewport.visibleRect));
-    const hasPendingWork = scene.rasterize(RASTER_BUDGET_MS);
+    const budgetMs = isMoving || liveStrokes.length > 0 ? ANIMATING_BUDGET_MS : STATIC_BUDGET_MS;
+    const hasPendingWork = scene.rasterize(cache.isLoading ? 0 : budgetMs);
 
-    surface.presentFrame((canvas) =>
-      painter.drawStage(canvas, {
-        viewport,
-        grid: { type: gridType, spacing: gridSpacing },
-        vacantZone: findVacantZone(sessionState),
-        partnerStrokes: liveStrokes.filter(
-          ({ content, isStalled }) => !isStalled && content.zone !== sessionState.room?.zone,
-        ),
-      }),
-    );
+    clearTimeout(saveTimer);
+    if (!hasPendingWork && liveStrokes.length === 0) {
+      saveTimer = setTimeout(() => cache.saveOutdatedLayers(strokes), CACHE_SAVE_DELAY_MS);
+    }
+    return hasPendingWork;
+  }
 
+  function presentScene(): void {
+    const sessionState = session.state.getState();
+    const { gridType, gridSpacing } = usePreferencesStore.getState();
+    const content = {
+      viewport: viewportStore.getState().viewport,
+      grid: { type: gridType, spacing: gridSpacing },
+      vacantZone: findVacantZone(sessionState),
+      partnerStrokes: session
+        .getLiveStrokes()
+        .filter(({ content, isStalled }) => !isStalled && content.zone !== sessionState.room?.zone),
+    };
+    surface.presentFrame((canvas) => painter.drawStage(canvas, content));
+    presentedRevision = scene.getBakeRevision();
+  }
+
+  const loop = createFrameLoop(() => {
+    const hasPendingWork = rasterizeScene();
+    if (!hasPendingWork || presentedRevision !== scene.getBakeRevision()) presentScene();
     const progress = scene.getProgress();
     if (progress !== reportedProgress) onProgress(progress);
     reportedProgress = progress;
     return hasPendingWork;
+  });
+
+  function invalidateFrame(): void {
+    presentedRevision = null;
+    loop.requestFrame();
   }
 
-  const { requestFrame, stop: stopLoop } = createFrameLoop(renderFrame);
   const subscriptions = [
-    session.onLiveStrokesChange(requestFrame),
-    session.state.subscribe(requestFrame),
-    viewportStore.subscribe(requestFrame),
-    usePreferencesStore.subscribe(requestFrame),
+    session.onLiveStrokesChange(invalidateFrame),
+    session.state.subscribe(invalidateFrame),
+    viewportStore.subscribe(invalidateFrame),
+    usePreferencesStore.subscribe(invalidateFrame),
   ];
-  requestFrame();
+  void cache.load();
+  loop.requestFrame();
 
   return {
     getColorAt: (x, y) => scene.getColorAt(x, y),
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();
-      stopLoop();
+      loop.stop();
+      clearTimeout(saveTimer);
       painter.dispose();
       scene.dispose();
     },

@@ -15,7 +15,7 @@ const runExclusively = pLimit(1);
 async function renderThumbnail({ sync, storage }: Account, code: string, revision: string, signal: AbortSignal) {
   await yieldToEventLoop(signal);
   const [{ Skia }, strokes] = await Promise.all([queryClient.query(skiaQuery), sync.loadStrokes(code)]);
-  const uri = await renderPreviewUri(Skia, strokes, THUMBNAIL_SCALE, { signal });
+  const uri = await renderPreviewUri(Skia, { code, strokes }, THUMBNAIL_SCALE, { signal });
   await yieldToEventLoop(signal);
   await writeThumbnail(storage, code, { version: 1, revision, uri });
 }
@@ -32,7 +32,8 @@ export function useThumbnail({ code, rev, lastActiveAt }: RecentRoom): string | 
     queryFn: () => readThumbnail(account.storage, code),
   });
   useQuery({
-    queryKey: ['account', 'thumbnail-render', code, revision],
+    // Leaving Home changes the key, which aborts the render.
+    queryKey: ['account', 'thumbnail-render', code, revision, isFocused],
     queryFn: async ({ signal }) => {
       await runExclusively(() => renderThumbnail(account, code, revision, signal));
       await stored.refetch();

@@ -14,14 +14,14 @@ export function ExportPanel({ strokes, onOpenReplay }: Props) {
   const { Skia } = useSkia();
   const { code } = useOpenRoom().room;
   const [resolution, setResolution] = useState<Resolution>(RESOLUTIONS[0]);
-  const previewUri = useExportPreview(strokes);
+  const previewUri = useExportPreview(code, strokes);
   const isEmpty = strokes.left.length + strokes.right.length === 0;
 
   const createImage = useCallback(
     async (options: JobOptions): Promise<ImageFile> => ({
       name: `halfsies-${code}${resolution.fileSuffix}.png`,
       mimeType: 'image/png',
-      bytes: await encodePng(await renderPicture(Skia, strokes, resolution.scale, options)),
+      bytes: await encodePng(await renderPicture(Skia, { code, strokes }, resolution.scale, options)),
     }),
     [Skia, code, resolution, strokes],
   );
