@@ -11,8 +11,13 @@ export type Brush = z.infer<typeof brushSchema>;
 export const brushSizeSchema = z.int().min(MIN_BRUSH_SIZE).max(MAX_BRUSH_SIZE);
 export const colorSchema = z.string().regex(/^#[\da-f]{6}$/i, 'Expected #RRGGBB');
 
+function isInt32List(value: unknown): boolean {
+  return Array.isArray(value) && value.every((item) => typeof item === 'number' && item === (item | 0));
+}
+
+/** Not `z.array(z.int32())`, which runs a schema, and can build an issue, for each of a room's millions of values. */
 const pointsSchema = z
-  .array(z.int32())
+  .custom<number[]>(isInt32List, 'Expected an array of 32-bit integers')
   .refine((points) => points.length > 0 && points.length % VALUES_PER_POINT === 0, 'Expected x, y, t triples')
   .refine((points) => countPoints(points) <= MAX_POINTS_PER_STROKE, `Expected at most ${MAX_POINTS_PER_STROKE} points`);
 
