@@ -1,5 +1,6 @@
 import { execFile } from 'node:child_process';
 import { rm } from 'node:fs/promises';
+import { connect } from 'node:net';
 import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { bundleServer } from '../../apps/server/scripts/bundle';
 import { replaceDatabaseName } from '../../dev/server/database';
@@ -72,6 +73,15 @@ describe('the production entry', () => {
     expect(await (await fetch(url)).text()).toBe(INDEX_HTML);
     expect((await fetch(`${url}/dev/authorize`)).status).toBe(404);
     expect((await fetch(`${url}/dev/id-token`, { method: 'POST' })).status).toBe(404);
+  });
+
+  it('exits cleanly on SIGTERM while a connection is open and unused', async () => {
+    const { child, url } = await startProductionServer();
+    const connection = connect(Number(new URL(url).port), settings.HOST);
+    onTestFinished(() => void connection.destroy());
+    await fetch(`${url}/health`);
+    await stopProcess(child, 'SIGTERM');
+    expect(child.exitCode).toBe(0);
   });
 
   it('acknowledges accepted changes and stores live strokes on SIGTERM', async () => {

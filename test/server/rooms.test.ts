@@ -27,6 +27,12 @@ describe('creating a room', () => {
     });
   });
 
+  it('accepts a JSON content type without a body', async () => {
+    const { token } = await server.signIn('Ada');
+    const headers = { authorization: `Bearer ${token}`, 'content-type': 'application/json' };
+    expect((await fetch(`${server.url}/rooms`, { method: 'POST', headers })).status).toBe(201);
+  });
+
   it('generates another code after a collision', async () => {
     const { db, user, takenCode } = await prepareCollision();
     const createCode = vi.fn(() => 'unused-code-10').mockReturnValueOnce(takenCode);

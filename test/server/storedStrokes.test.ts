@@ -140,6 +140,13 @@ describe('GET /rooms/:code/strokes', () => {
     expect(page).toMatchObject({ strokes: [{ id, status: 'undone', order: 1, rev: 3 }], rev: 3, more: false });
   });
 
+  it("ends at the room's rev when that was raised after a restore", async () => {
+    const { code, host } = await createActiveRoom(server);
+    await host.storeStroke();
+    await server.runSql('update rooms set rev = rev + 1000000 where code = $1', [code]);
+    expect(await host.fetchStrokePage(code, 1)).toEqual({ strokes: [], rev: 1_000_001, more: false });
+  });
+
   it("returns the room's rev when nothing changed", async () => {
     const { code, host } = await createActiveRoom(server);
     await host.storeStroke();

@@ -35,6 +35,11 @@ describe('pages', () => {
     expect([response.status, await response.json()]).toMatchObject([404, { code: 'not_found' }]);
   });
 
+  it('answers a navigation to an unknown route with the app and 404', async () => {
+    const response = await fetchPath('/unknown', { accept: 'text/html' });
+    expect([response.status, await response.text()]).toEqual([404, INDEX_HTML]);
+  });
+
   it('serves nothing above the web root', async () => {
     expect((await fetchPath('/..%2Foutside.txt')).status).toBeOneOf([400, 404]);
   });

@@ -1,3 +1,4 @@
+import type { Server } from 'node:http';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { JWTVerifyGetKey } from 'jose';
@@ -16,10 +17,24 @@ import { attachSocketServer } from './socket/server';
 
 const MAX_BODY_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const HTTP_DRAIN_TIMEOUT_MS = 3_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
 const POLLED_PATHS = ['/health', '/metrics'];
 
 /** What an entry point supplies. */
 export type Services = { googleKeySet: JWTVerifyGetKey; logger: Logger };
+
+/**
+ * `server.close()` closes only the connections that are idle at that moment, and then waits for the others: one that
+ * finishes its request and stays alive, or one that a browser opened in advance and never used.
+ */
+function closeRemainingConnections(server: Server): void {
+  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
+  setTimeout(() => {
+    clearInterval(idleTimer);
+    server.closeAllConnections();
+  }, HTTP_DRAIN_TIMEOUT_MS).unref();
+}
 
 /** Migrates the database and builds the HTTP and socket server. `app.close()` drains and releases everything. */
 export async function createApp(config: Config, { googleKeySet, logger }: Services): Promise<App> {
@@ -42,7 +57,10 @@ export async function createApp(config: Config, { googleKeySet, logger }: Servic
   const metrics = createMetrics();
   const { notifier, drainSockets } = attachSocketServer(app.server, { db, redis, logger, metrics });
 
-  app.addHook('preClose', drainSockets);
+  app.addHook('preClose', async () => {
+    await drainSockets();
+    closeRemainingConnections(app.server);
+  });
   app.addHook('onClose', async () => {
     await db.$client.end();
     redis?.publisher.disconnect();

@@ -42,3 +42,7 @@ export function sendError(error: FastifyError, request: FastifyRequest, reply: F
   if (requestError.code === 'unavailable') request.log.error({ err: error }, 'Request failed');
   reply.code(STATUS_BY_ERROR_CODE[requestError.code]).send(requestError.toBody());
 }
+
+export function throwNotFound(): never {
+  throw new RequestError('not_found');
+}

@@ -2,11 +2,11 @@ import compress from '@fastify/compress';
 import rateLimit from '@fastify/rate-limit';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import { authenticateToken } from '../auth/sessions';
-import { RequestError } from '../lib/errors';
 import { registerAccountRoutes } from './account';
 import { registerAppLinkRoutes } from './appLinks';
 import { getBearerToken } from './bearerToken';
-import { sendError } from './errorHandler';
+import { sendError, throwNotFound } from './errorHandler';
+import { registerJsonParser } from './jsonParser';
 import { registerOperationsRoutes } from './operations';
 import { createRateLimits } from './rateLimits';
 import { registerRoomRoutes } from './rooms';
@@ -42,9 +42,7 @@ export async function registerRoutes(app: App, context: RouteContext): Promise<v
   const { config } = context;
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(sendError);
-  app.setNotFoundHandler(() => {
-    throw new RequestError('not_found');
-  });
+  registerJsonParser(app);
   await registerSecurityHeaders(app, config);
 
   registerOperationsRoutes(app, context);
@@ -52,4 +50,5 @@ export async function registerRoutes(app: App, context: RouteContext): Promise<v
   registerAppLinkRoutes(app, context);
   await app.register(registerSessionRoutes, context);
   if (config.WEB_ROOT) await registerWebApp(app, config.WEB_ROOT, config.PUBLIC_URL);
+  else app.setNotFoundHandler(throwNotFound);
 }

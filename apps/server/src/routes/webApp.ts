@@ -3,6 +3,7 @@ import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyReply } from 'fastify';
 import { StartupError } from '../lib/errors';
+import { throwNotFound } from './errorHandler';
 import type { App } from './types';
 
 const APP_ROUTES = ['/', '/sign-in', '/settings', '/privacy', '/auth/return', '/canvas/*'];
@@ -44,6 +45,10 @@ export async function registerWebApp(app: App, webRoot: string, publicUrl: strin
 
   for (const route of APP_ROUTES) app.get(route, (_request, reply) => sendHtml(reply, indexHtml));
   app.get('/room/*', (_request, reply) => sendHtml(reply, inviteHtml));
+  // A navigation gets the app, which has a screen for unknown routes.
+  app.setNotFoundHandler((request, reply) =>
+    request.headers.accept?.includes('text/html') ? sendHtml(reply.code(404), indexHtml) : throwNotFound(),
+  );
   await app.register(fastifyStatic, {
     root: path.resolve(webRoot),
     index: false,

@@ -20,12 +20,7 @@ export type Watch = {
   deliveredRev: number;
 };
 
-export type LiveStroke = {
-  header: Omit<Draft, 'points'>;
-  encoder: PointEncoder;
-  /** The room's other devices. */
-  recipients: ReturnType<DeviceSocket['to']>;
-};
+export type LiveStroke = { header: Omit<Draft, 'points' | 'seat'>; encoder: PointEncoder };
 
 function isCallback(value: unknown): value is ReceivedEvent['acknowledge'] {
   return typeof value === 'function';
@@ -44,6 +39,7 @@ export class Connection {
   /** By id, oldest first. A stroke can start before the previous one's `stroke:end` has left the device's outbox. */
   readonly liveStrokes = new Map<string, LiveStroke>();
   watch: Watch | null = null;
+  receivesLiveStrokes = false;
   isAborted = false;
   private lastContactTime = performance.now();
   private unsentBytes = 0;

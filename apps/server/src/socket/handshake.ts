@@ -37,5 +37,7 @@ export function acceptSocket(context: SocketContext, socket: DeviceSocket): void
     registry.removeConnection(connection);
     metrics.connectedSockets.dec();
     void unwatchRoom(context, connection, 'disconnected');
+    // The connection's listeners are on the transport, so the transport must not serve another socket.
+    socket.conn.close();
   });
 }

@@ -9,10 +9,9 @@ import {
 } from '@halfsies/shared';
 import { createPayloadError, RequestError } from '../lib/errors';
 import { assertDraftMatchesSeat, assertRoomOpen } from '../services/strokes/rules';
-import { getLiveChannel } from './channels';
 import type { Connection, LiveStroke } from './connection';
+import type { LiveBroadcaster } from './liveBroadcaster';
 import type { ConnectionRegistry } from './registry';
-import type { SocketServer } from './types';
 
 const MAX_LIVE_STROKES_PER_CONNECTION = 16;
 
@@ -23,12 +22,12 @@ function convertToDraft({ header, encoder }: LiveStroke): Draft {
 /** Holds strokes in memory while they are being drawn, and relays them to the room's other devices. */
 export class LiveStrokeRelay {
   constructor(
-    private readonly io: SocketServer,
     private readonly registry: ConnectionRegistry,
+    private readonly broadcaster: LiveBroadcaster,
   ) {}
 
   startStroke(connection: Connection, draft: Draft): void {
-    const { watch, liveStrokes, socket } = connection;
+    const { watch, liveStrokes } = connection;
     if (watch?.room?.code !== draft.code) throw new RequestError('not_a_member');
     assertRoomOpen(watch.room);
     assertDraftMatchesSeat(draft, watch.seat);
@@ -45,11 +44,10 @@ export class LiveStrokeRelay {
     const stroke: LiveStroke = {
       header: { code, id, zone, brush, color, size, opacity, seed },
       encoder: new PointEncoder(),
-      recipients: socket.to(getLiveChannel(code)),
     };
     stroke.encoder.appendBatch(clampPointsToZone(points, zone));
     liveStrokes.set(id, stroke);
-    stroke.recipients.emit('stroke:start', convertToDraft(stroke));
+    this.broadcaster.emitToOthers(connection, code, 'stroke:start', convertToDraft(stroke));
   }
 
   appendPoints(connection: Connection, { id, from, points }: PointBatch): void {
@@ -62,7 +60,7 @@ export class LiveStrokeRelay {
 
     const clampedPoints = clampPointsToZone(points, stroke.header.zone);
     stroke.encoder.appendBatch(clampedPoints);
-    stroke.recipients.emit('stroke:points', { id, from, points: clampedPoints });
+    this.broadcaster.emitToOthers(connection, stroke.header.code, 'stroke:points', { id, from, points: clampedPoints });
   }
 
   /**
@@ -88,15 +86,16 @@ export class LiveStrokeRelay {
   }
 
   broadcastCancel(connection: Connection, { code, id }: StrokeReference): void {
-    connection.socket.to(getLiveChannel(code)).emit('stroke:cancel', { code, id });
+    this.broadcaster.emitToOthers(connection, code, 'stroke:cancel', { code, id });
   }
 
   /** Sends this process's live strokes of a room, from their first point, to a socket on any process. */
   replayStrokes(code: string, socketId: string): void {
     for (const watcher of this.registry.getWatchers(code)) {
       if (watcher.socket.id === socketId) continue;
-      for (const stroke of watcher.liveStrokes.values())
-        this.io.to(socketId).emit('stroke:start', convertToDraft(stroke));
+      for (const stroke of watcher.liveStrokes.values()) {
+        this.broadcaster.emitStartToSocket(socketId, convertToDraft(stroke));
+      }
     }
   }
 }

@@ -6,8 +6,7 @@ import type { ConnectionRegistry } from './registry';
 import type { SocketServer } from './types';
 
 type Options = {
-  io: SocketServer;
-  isClustered: boolean;
+  cluster: SocketServer | null;
   logger: Logger;
   registry: ConnectionRegistry;
   reconciler: Reconciler;
@@ -17,10 +16,7 @@ type Options = {
 export type Notifier = ReturnType<typeof createNotifier>;
 
 /** Delivers notifications to this process and, through the adapter, to all others. Its promises never reject. */
-export function createNotifier({ io, isClustered, logger, registry, reconciler, relay }: Options) {
-  // The in-memory adapter prints a warning for every `serverSideEmit`.
-  const cluster = isClustered ? io : null;
-
+export function createNotifier({ cluster, logger, registry, reconciler, relay }: Options) {
   function logFailure(error: unknown): void {
     logger.warn({ err: error }, 'Reconciliation failed; the periodic run will repeat it');
   }
@@ -37,11 +33,11 @@ export function createNotifier({ io, isClustered, logger, registry, reconciler, 
     registry.findInstanceConnection(instanceKey)?.socket.conn.close(true);
   }
 
-  io.on('instance:connected', closeInstanceSocket);
-  io.on('rooms:changed', (codes) => void reconcileRooms(codes));
-  io.on('sessions:deleted', (userId) => void reconcileUser(userId));
-  io.on('live:replay', (code, socketId) => relay.replayStrokes(code, socketId));
-  io.on('live:discard', (userId, stroke) => relay.discardStroke(userId, stroke));
+  cluster?.on('instance:connected', closeInstanceSocket);
+  cluster?.on('rooms:changed', (codes) => void reconcileRooms(codes));
+  cluster?.on('sessions:deleted', (userId) => void reconcileUser(userId));
+  cluster?.on('live:replay', (code, socketId) => relay.replayStrokes(code, socketId));
+  cluster?.on('live:discard', (userId, stroke) => relay.discardStroke(userId, stroke));
 
   return {
     /** Call after a change to the rooms' members, names, status or presence. */

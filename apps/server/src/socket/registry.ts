@@ -39,10 +39,16 @@ export class ConnectionRegistry {
     return connection.watch;
   }
 
+  subscribeToLiveStrokes(connection: Connection, code: string): void {
+    connection.receivesLiveStrokes = true;
+    void connection.socket.join(getLiveChannel(code));
+  }
+
   removeWatch(connection: Connection): void {
     if (!connection.watch) return;
     const { id: seatId, roomCode } = connection.watch.seat;
     connection.watch = null;
+    connection.receivesLiveStrokes = false;
 
     const watchers = this.getWatchers(roomCode).filter((watcher) => watcher !== connection);
     if (watchers.length > 0) this.watchersByCode.set(roomCode, watchers);

@@ -3,7 +3,6 @@ import { RequestError } from '../lib/errors';
 import { deleteExpiredPresenceRecords, type PresenceState } from '../services/presence';
 import { recordRoomActivity } from '../services/roomStatus';
 import { getSeat } from '../services/seats';
-import { getLiveChannel } from './channels';
 import type { Connection } from './connection';
 import type { SocketContext } from './context';
 import { releaseLiveStrokes } from './strokeHandlers';
@@ -43,7 +42,7 @@ export async function watchRoom(
   // Deferred, so that the device gets the acknowledgement, then each live stroke's start, then its further points.
   setImmediate(() => {
     if (connection.watch !== watch) return;
-    void connection.socket.join(getLiveChannel(code));
+    registry.subscribeToLiveStrokes(connection, code);
     notifier.requestLiveStrokes(code, connection.socket.id);
   });
   return { room: watch.room };

@@ -32,7 +32,7 @@ export function attachSocketServer(httpServer: HttpServer, { db, redis, logger, 
     allowRequest: (_request, callback) => callback(null, !isDraining),
     adapter: redis && createShardedAdapter(redis.publisher, redis.subscriber, { channelPrefix: redis.keyPrefix }),
   });
-  const context = createSocketContext({ io, isClustered: redis !== undefined, db, logger, metrics });
+  const context = createSocketContext({ cluster: redis ? io : null, db, logger, metrics });
   const { registry, reconciler, writer, notifier } = context;
 
   io.use((socket, next) => void authenticateSocket(context, socket, next));
