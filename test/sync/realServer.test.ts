@@ -33,6 +33,7 @@ describe('staying in step with the real server', { concurrent: true, timeout: 60
 
   test('a cut at any one message stores every stroke once, in order', async ({ devices: { host, guest } }) => {
     const expectedStrokes = [];
+    host.connection.onStatusChange((status) => status === 'disconnected' && host.goOnline());
     for (let cutIndex = 0, wasCut = true; wasCut; cutIndex++) {
       let messageCount = 0;
       host.connection.onMessage = () => {

@@ -6,7 +6,14 @@ const FIRST_SEED = Number(process.env.SIMULATION_FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 8);
 const STEP_COUNT = Number(process.env.SIMULATION_STEP_COUNT ?? 100);
 
-const seeds = Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index);
+/** Seeds that once failed. They run with every range. */
+const REGRESSION_SEEDS = [
+  2, // An undo was acknowledged before the end of its stroke, which then reappeared.
+];
+
+const seeds = [
+  ...new Set([...REGRESSION_SEEDS, ...Array.from({ length: SEED_COUNT }, (_, index) => FIRST_SEED + index)]),
+];
 
 test.for(seeds)(
   'seed %i: every device and the database match the model',

@@ -8,6 +8,8 @@ import { Timer } from './timer';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
+/** A server that accepts connections but fails every write closes them sooner, so the backoff keeps growing. */
+const STABLE_CONNECTION_MS = 2_000;
 const UNAUTHORIZED_MESSAGE: ErrorCode = 'unauthorized';
 
 /**
@@ -17,7 +19,7 @@ const UNAUTHORIZED_MESSAGE: ErrorCode = 'unauthorized';
 export function createSocketConnection({ url, token }: { url: string; token: string }): RealtimeConnection {
   const status = createStore<ConnectionStatus>(() => 'connecting');
   const broadcasts = createNanoEvents();
-  const retryTimer = new Timer();
+  const backoffTimer = new Timer();
   // Lets the server close the previous socket, whose delayed events could otherwise arrive after the resent ones.
   const instanceId = Math.random().toString(36).slice(2);
   let failureCount = 0;
@@ -33,7 +35,7 @@ export function createSocketConnection({ url, token }: { url: string; token: str
       reconnection: false,
     })
       .on('connect', () => {
-        failureCount = 0;
+        backoffTimer.start(STABLE_CONNECTION_MS, () => (failureCount = 0));
         status.setState('connected');
       })
       .on('connect_error', (error) => {
@@ -45,13 +47,13 @@ export function createSocketConnection({ url, token }: { url: string; token: str
   }
 
   function discardSocket(): void {
-    retryTimer.stop();
+    backoffTimer.stop();
     socket.off().offAny().disconnect();
   }
 
   function scheduleRetry(): void {
     discardSocket();
-    retryTimer.start(getRetryDelay(failureCount++), reconnect);
+    backoffTimer.start(getRetryDelay(failureCount++), reconnect);
     status.setState('disconnected');
   }
 

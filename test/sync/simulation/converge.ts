@@ -10,16 +10,20 @@ import type { StoredStroke } from './zoneModel';
 /** Restores every link, waits for every outbox to drain, and returns the room's rows in paint order. */
 export async function drainDevices(devices: TestDevice[], runSql: RunSql) {
   for (const device of devices) device.goOnline();
+  // A device may notice a recent cut only now; it reconnects without its backoff delay.
+  const subscriptions = devices.map((device) => device.connection.onStatusChange(() => device.goOnline()));
   for (const device of devices) await device.waitForEmptyOutbox();
 
   // The server commits in order, so this no-op is acknowledged only after the part of any interrupted stroke is stored.
   const { connection, room } = devices[0]!;
   await waitUntil(() => connection.sendRequest('stroke:cancel', { code: room.code, id: randomUUID() }));
 
-  return runSql<StoredStroke>(
+  const storedStrokes = await runSql<StoredStroke>(
     'select id, zone, points, status, paint_order as "order", rev from strokes where room_code = $1 order by paint_order',
     [room.code],
   );
+  for (const unsubscribe of subscriptions) unsubscribe();
+  return storedStrokes;
 }
 
 /** Waits until the device's screen and disk both match `storedStrokes`. */

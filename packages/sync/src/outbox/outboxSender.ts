@@ -15,7 +15,7 @@ type AcknowledgementHandler = (entry: OutboxEntry, acknowledgement: Acknowledgem
 
 /** Sends the outbox in order, pipelined. On each new transport it starts again from the oldest entry. */
 export class OutboxSender {
-  private window = createSendWindow();
+  private sendWindow = createSendWindow();
   private readonly acknowledgedEntries = new Map<OutboxEntry, Promise<void>>();
 
   constructor(
@@ -30,7 +30,7 @@ export class OutboxSender {
 
   /** True if an event sent now reaches the server after every entry. */
   hasSentAllEntries(): boolean {
-    return this.window.isOpen && this.findUnsentEntry() === undefined;
+    return this.sendWindow.isOpen && this.findUnsentEntry() === undefined;
   }
 
   async waitForAcknowledgedEntries(): Promise<void> {
@@ -38,48 +38,50 @@ export class OutboxSender {
   }
 
   private async resetWindow(): Promise<void> {
-    const window = createSendWindow();
-    this.window = window;
+    const sendWindow = createSendWindow();
+    this.sendWindow = sendWindow;
     if (this.connection.getStatus() !== 'connected') return;
     await this.outbox.loadEntries();
-    window.isOpen = true;
+    sendWindow.isOpen = true;
     this.fillWindow();
   }
 
   private fillWindow(): void {
-    while (hasCapacity(this.window)) {
+    while (hasCapacity(this.sendWindow)) {
       const entry = this.findUnsentEntry();
       if (!entry) return;
-      void this.sendEntry(entry, this.window);
+      void this.sendEntry(entry, this.sendWindow);
     }
   }
 
   private findUnsentEntry(): OutboxEntry | undefined {
     for (const entry of this.outbox.getEntries()) {
-      if (!this.window.entries.has(entry) && !this.acknowledgedEntries.has(entry)) return entry;
+      if (!this.sendWindow.entries.has(entry) && !this.acknowledgedEntries.has(entry)) return entry;
     }
     return undefined;
   }
 
-  private async sendEntry(entry: OutboxEntry, window: SendWindow): Promise<void> {
+  private async sendEntry(entry: OutboxEntry, sendWindow: SendWindow): Promise<void> {
     const { name, payload } = entry.change;
     const pointCount = name === 'stroke:end' ? countPoints(payload.points) : 0;
-    window.entries.add(entry);
-    window.pointCount += pointCount;
+    sendWindow.entries.add(entry);
+    sendWindow.pointCount += pointCount;
 
     // The server may acknowledge the changes of one commit in any order, so each waits for the one before it.
-    const request = Promise.all([this.connection.sendRequest(name, payload), window.lastRequest]).then(([own]) => own);
-    window.lastRequest = request;
+    const request = Promise.all([this.connection.sendRequest(name, payload), sendWindow.lastRequest]).then(
+      ([own]) => own,
+    );
+    sendWindow.lastRequest = request;
     const acknowledgement = await request.catch(() => null);
     if (!acknowledgement) {
       // The transport has failed. No later entry may overtake this one on it.
-      window.isOpen = false;
+      sendWindow.isOpen = false;
       return;
     }
 
     this.acknowledgedEntries.set(entry, this.completeEntry(entry, acknowledgement));
-    window.entries.delete(entry);
-    window.pointCount -= pointCount;
+    sendWindow.entries.delete(entry);
+    sendWindow.pointCount -= pointCount;
     this.fillWindow();
   }
 
