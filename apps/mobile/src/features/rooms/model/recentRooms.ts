@@ -7,10 +7,6 @@ function listOtherRooms(code: string): RecentRoom[] {
   return usePreferencesStore.getState().recentRooms.filter((room) => room.code !== code);
 }
 
-export function isRecentRoom(code: string): boolean {
-  return usePreferencesStore.getState().recentRooms.some((room) => room.code === code);
-}
-
 /** Moves the room to the top of the list without waiting for the server, which may be out of reach. */
 export function recordRoomVisit(room: Room): void {
   const { code, status, rev } = room;

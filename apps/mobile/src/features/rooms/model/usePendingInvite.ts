@@ -7,7 +7,11 @@ export function usePendingInvite(): void {
   const code = useDeviceStore((state) => state.pendingInviteCode);
   useEffect(() => {
     if (!code) return;
-    useDeviceStore.setState({ pendingInviteCode: null });
-    navigateToRoom(code);
+    // In a later task: the router merges navigations of one task into a single browser history entry.
+    const timer = setTimeout(() => {
+      useDeviceStore.setState({ pendingInviteCode: null });
+      navigateToRoom(code);
+    }, 0);
+    return () => clearTimeout(timer);
   }, [code]);
 }

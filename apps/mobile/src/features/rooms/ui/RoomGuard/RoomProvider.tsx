@@ -4,11 +4,11 @@ import { useStore } from 'zustand';
 import { OpenRoomContext, useAccount, useIsOffline } from '#shared/model';
 import { LoadingScreen, MessageScreen } from '#shared/ui';
 import { deleteLocalRoom, recordRoomVisit } from '../../model/recentRooms';
-import { useRoomSession } from '../../model/useRoomSession';
+import type { SeatFailure } from '../../model/useInviteSeat';
 
-type Props = { code: string; children: ReactNode };
+type Props = { session: RoomSession; seatFailure: SeatFailure | null; children: ReactNode };
 
-function SessionProvider({ session, children }: { session: RoomSession; children: ReactNode }) {
+export function RoomProvider({ session, seatFailure, children }: Props) {
   const account = useAccount();
   const room = useStore(session.state, (state) => state.room);
   const error = useStore(session.state, (state) => state.error);
@@ -21,8 +21,10 @@ function SessionProvider({ session, children }: { session: RoomSession; children
     else if (room) recordRoomVisit(room);
   }, [account, session, room, error]);
 
+  if (openRoom && !error) return <OpenRoomContext value={openRoom}>{children}</OpenRoomContext>;
+  if (seatFailure && (error || isOffline))
+    return <MessageScreen title={seatFailure.message} onRetry={seatFailure.retry} />;
   if (error) return <MessageScreen title={error.message} />;
-  if (openRoom) return <OpenRoomContext value={openRoom}>{children}</OpenRoomContext>;
   if (!isHydrated || !isOffline) return <LoadingScreen message="Opening the room…" />;
   return (
     <MessageScreen
@@ -31,9 +33,4 @@ function SessionProvider({ session, children }: { session: RoomSession; children
       onRetry={() => account.sync.resync()}
     />
   );
-}
-
-export function RoomProvider({ code, children }: Props) {
-  const session = useRoomSession(code);
-  return session && <SessionProvider session={session}>{children}</SessionProvider>;
 }
