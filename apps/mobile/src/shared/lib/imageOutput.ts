@@ -5,16 +5,19 @@ import type { ImageFile, ImageOutput } from './imageFile';
 
 const UNIFORM_TYPE_IDENTIFIERS = { 'image/png': 'public.png', 'image/gif': 'com.compuserve.gif' };
 
-async function withTemporaryFile(image: ImageFile, consume: (uri: string) => Promise<unknown>): Promise<void> {
-  const directory = new Directory(Paths.cache, 'exports');
-  directory.create({ idempotent: true });
-  try {
-    const file = new File(directory, image.name);
-    file.write(image.bytes);
-    await consume(file.uri);
-  } finally {
-    directory.delete();
+/** `shareAsync` resolves when the share sheet closes, and the receiving app may read the file long after that. */
+const SHARED_FILE_LIFETIME_MS = 60 * 60 * 1_000;
+
+/** Each file gets a directory named after its creation time. Expired ones are deleted first. */
+function writeTemporaryFile({ name, bytes }: ImageFile): File {
+  const directory = new Directory(Paths.cache, 'exports', String(Date.now()));
+  directory.create({ intermediates: true, idempotent: true });
+  for (const sibling of directory.parentDirectory.list()) {
+    if (Date.now() - Number(sibling.name) > SHARED_FILE_LIFETIME_MS) sibling.delete();
   }
+  const file = new File(directory, name);
+  file.write(bytes);
+  return file;
 }
 
 export const imageOutput: ImageOutput = {
@@ -25,13 +28,18 @@ export const imageOutput: ImageOutput = {
     const writeOnly = true;
     const permission = await requestPermissionsAsync(writeOnly);
     if (!permission.granted) return 'permission_denied';
-    await withTemporaryFile(image, (uri) => Asset.create(uri));
+    const file = writeTemporaryFile(image);
+    try {
+      await Asset.create(file.uri);
+    } finally {
+      file.parentDirectory.delete();
+    }
     return 'saved';
   },
 
   async shareImage(image) {
     const options = { mimeType: image.mimeType, UTI: UNIFORM_TYPE_IDENTIFIERS[image.mimeType] };
-    await withTemporaryFile(image, (uri) => shareAsync(uri, options));
+    await shareAsync(writeTemporaryFile(image).uri, options);
     return 'shared';
   },
 };
