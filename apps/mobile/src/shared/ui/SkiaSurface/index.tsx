@@ -1,11 +1,23 @@
-import { Skia, SkiaPictureView, type ISkiaViewApi } from '@shopify/react-native-skia';
+import { Skia, SkiaPictureView, type ISkiaViewApi, type SkPicture } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { scheduleOnUI } from 'react-native-worklets';
 import { recordPicture } from '#shared/lib';
 import type { SkiaSurfaceProps } from './types';
 
 /** The global that Skia's native module installs, and that its own views use to set a picture. */
 declare const SkiaViewApi: ISkiaViewApi;
+
+/**
+ * Runs on the UI thread, as Skia's own Canvas does. The native view reads its picture there without a lock, and ignores
+ * a redraw request that arrives while it is drawing, which would leave the end of a stroke off the screen.
+ */
+function showPicture(viewApi: ISkiaViewApi, nativeId: number, picture: SkPicture): void {
+  'worklet';
+  // The view takes its own reference, even before it is attached, and requests a redraw.
+  viewApi.setJsiProperty(nativeId, 'picture', picture);
+  picture.dispose();
+}
 
 /** Fills its parent. */
 export function SkiaSurface({ ref }: SkiaSurfaceProps) {
@@ -14,12 +26,7 @@ export function SkiaSurface({ ref }: SkiaSurfaceProps) {
   useImperativeHandle(ref, () => ({
     presentFrame(draw) {
       const view = viewRef.current;
-      if (!view) return;
-      const picture = recordPicture(Skia, draw);
-      SkiaViewApi.setJsiProperty(view.nativeId, 'picture', picture);
-      view.redraw();
-      // The native view has taken its own reference.
-      picture.dispose();
+      if (view) scheduleOnUI(showPicture, SkiaViewApi, view.nativeId, recordPicture(Skia, draw));
     },
   }));
 
