@@ -6,6 +6,7 @@ type TagPosition = { box: Rect; alignItems: 'flex-start' | 'flex-end'; flexDirec
 
 /** Room for a tag and the partner's status. */
 const BOX_HEIGHT = 76;
+const MIN_HEIGHT_ABOVE = 56;
 const MIN_WIDTH_INSIDE = 48;
 const MIN_WIDTH_BESIDE = 140;
 
@@ -14,9 +15,9 @@ export function positionNameTag({ transform, visibleRect, split }: Viewport, zon
   const { x, y, width } = toStageRect(intersectRects(ZONE_RECTS[zone], visibleRect), transform);
   if (width < MIN_WIDTH_INSIDE) return null;
 
-  if (!split && y >= BOX_HEIGHT) {
+  if (!split && y >= MIN_HEIGHT_ABOVE) {
     return {
-      box: { x, y: y - BOX_HEIGHT, width, height: BOX_HEIGHT },
+      box: { x, y: 0, width, height: y },
       alignItems: 'flex-start',
       flexDirection: 'column-reverse',
     };

@@ -67,7 +67,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             >
               {children}
             </ScrollView>
-            <View sx={{ paddingX: 'md', paddingBottom: insets.bottom + 12 }}>{footer}</View>
+            <View sx={{ paddingX: 'md', paddingTop: 'xs', paddingBottom: insets.bottom + 12 }}>{footer}</View>
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

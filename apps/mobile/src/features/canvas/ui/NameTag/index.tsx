@@ -3,15 +3,15 @@ import { View } from 'dripsy';
 import type { ColorName } from '#shared/config';
 import { CompactText } from '#shared/ui';
 
-type Props = { zone: Zone; name: string; isOnline?: boolean };
+type Props = { zone: Zone; name: string; isOwn?: boolean; isOnline?: boolean };
 
 const ZONE_COLORS: Record<Zone, ColorName> = { left: 'rose', right: 'violet' };
 
-export function NameTag({ zone, name, isOnline }: Props) {
+export function NameTag({ zone, name, isOwn = false, isOnline }: Props) {
   return (
     <View
       variant="layout.row"
-      sx={{ maxWidth: '100%', gap: 6, paddingX: 'sm', backgroundColor: ZONE_COLORS[zone], pointerEvents: 'none' }}
+      sx={{ maxWidth: '100%', paddingX: 'sm', backgroundColor: ZONE_COLORS[zone], pointerEvents: 'none' }}
     >
       {isOnline !== undefined && (
         <View
@@ -21,6 +21,7 @@ export function NameTag({ zone, name, isOnline }: Props) {
           sx={{
             width: 9,
             height: 9,
+            marginRight: 6,
             borderWidth: 2,
             borderColor: isOnline ? 'mint' : 'paper',
             backgroundColor: isOnline ? 'mint' : 'transparent',
@@ -30,6 +31,11 @@ export function NameTag({ zone, name, isOnline }: Props) {
       <CompactText variant="small" sx={{ color: 'paper', flexShrink: 1 }}>
         {name}
       </CompactText>
+      {isOwn && (
+        <CompactText variant="small" sx={{ color: 'paper', flexShrink: 0 }}>
+          {'\u00A0(you)'}
+        </CompactText>
+      )}
     </View>
   );
 }

@@ -1,37 +1,36 @@
-import { PARTNER_STRIP_WIDTH, toStageRect } from '@halfsies/ink';
-import { GUEST_ZONE, ZONE_RECTS } from '@halfsies/shared';
+import { intersectRects, PARTNER_STRIP_WIDTH, toStageRect, type Viewport } from '@halfsies/ink';
+import { GUEST_ZONE, ZONE_RECTS, type Rect } from '@halfsies/shared';
 import { Text } from 'dripsy';
 import { useRoomSessionState } from '#shared/model';
 import { findVacantZone } from '../../lib/findVacantZone';
 import { useViewportState } from '../../model/viewportStore';
 import { StageBox } from '../StageBox';
 
-/** Lies on the guest's zone wherever all of it is visible: in the overview if there is one. */
+const MIN_WIDTH_IN_VIEW = 100;
+
+/** The guest's zone in the view or, if too little of it shows there, in the overview beside the frame. */
+function findLabelRect({ transform, visibleRect, split }: Viewport): Rect {
+  const zone = ZONE_RECTS[GUEST_ZONE];
+  const rectInView = toStageRect(intersectRects(zone, visibleRect), transform);
+  if (!split || rectInView.width >= MIN_WIDTH_IN_VIEW) return rectInView;
+  return toStageRect(
+    { ...zone, x: zone.x + PARTNER_STRIP_WIDTH, width: zone.width - PARTNER_STRIP_WIDTH },
+    split.overview,
+  );
+}
+
 export function WaitingLabel() {
-  const { split, transform } = useViewportState((state) => state.viewport);
+  const rect = findLabelRect(useViewportState((state) => state.viewport));
   const isOverInk = useRoomSessionState(findVacantZone) === undefined;
-  const rect = toStageRect(ZONE_RECTS[GUEST_ZONE], split?.overview ?? transform);
-  // Clear of the overview's frame around "My half".
-  const paddingLeft = split ? PARTNER_STRIP_WIDTH * split.overview.scale : 0;
   return (
     <StageBox
       rect={rect}
-      style={{
-        alignItems: 'center',
-        justifyContent: isOverInk ? 'flex-end' : 'center',
-        paddingLeft,
-        pointerEvents: 'none',
-      }}
+      style={{ alignItems: 'center', justifyContent: isOverInk ? 'flex-end' : 'center', pointerEvents: 'none' }}
     >
       <Text
-        variant={split ? 'caption' : 'small'}
+        variant={rect.width >= MIN_WIDTH_IN_VIEW ? 'small' : 'caption'}
         allowFontScaling={false}
-        sx={{
-          color: 'raised',
-          textAlign: 'center',
-          lineHeight: split ? 16 : 22,
-          backgroundColor: isOverInk ? 'text' : undefined,
-        }}
+        sx={{ color: 'raised', textAlign: 'center', backgroundColor: isOverInk ? 'text' : undefined }}
       >
         Waiting for partner – share code
       </Text>

@@ -19,7 +19,7 @@ export function ZoneTags() {
     return (
       <StageBox key={zone} rect={box} style={{ ...alignment, gap: 2 }}>
         {zone === room.zone ? (
-          <NameTag zone={zone} name={`${findMember(room, zone)?.displayName ?? ''} (you)`} />
+          <NameTag zone={zone} name={findMember(room, zone)?.displayName ?? ''} isOwn />
         ) : (
           <PartnerButton />
         )}
