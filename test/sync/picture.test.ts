@@ -85,6 +85,23 @@ test('two devices of one account end with the paint order that the server assign
   expect(getVisibleIds(tablet.session)).toEqual([onlineId, offlineId]);
 });
 
+test('unacknowledged strokes keep their order when only the later one is known to be stored', async () => {
+  const { server, host } = await startMemoryRoom();
+  const sendRequest = host.connection.sendRequest.bind(host.connection);
+  vi.spyOn(host.connection, 'sendRequest').mockImplementation(
+    (name, payload) => new Promise(() => sendRequest(name, payload)),
+  );
+  host.fetchStrokePage.mockRejectedValue(new Error('503'));
+  const ids = drawStrokes(host.session, 2);
+  await flushMicrotasks();
+
+  const [laterStroke] = server.getStrokePage('left', 1).strokes;
+  host.connection.deliverBroadcast('stroke:end', { ...laterStroke, code: server.code });
+  await flushMicrotasks();
+
+  expect(getVisibleIds(host.session)).toEqual(ids);
+});
+
 test('loadStrokes fetches a room that is not open', async () => {
   const { server, host, guest } = await startMemoryRoom();
   guest.session.close();

@@ -17,9 +17,10 @@ export function resolveStroke(
     : null;
   for (const { change, sequence, createdAt } of pendingRecords) {
     if (change.name === 'stroke:end') {
-      const stroke = { ...change.payload, createdAt };
-      if (resolved) resolved.stroke = stroke;
-      else resolved = { stroke, order: UNSENT_ORDER_OFFSET + sequence, isMine: true, isVisible: true };
+      // A stored order is ignored until the acknowledgement: it would put the stroke below earlier unacknowledged ones.
+      const order = UNSENT_ORDER_OFFSET + sequence;
+      const isVisible: boolean = resolved?.isVisible ?? true;
+      resolved = { stroke: { ...change.payload, createdAt }, order, isMine: true, isVisible };
     } else if (resolved) {
       resolved.isVisible = change.name === 'stroke:status' && change.payload.status === 'done';
     }
