@@ -1,5 +1,5 @@
 import { createScene, type ReplayTimeline, type SkiaApi } from '@halfsies/ink';
-import { CANVAS_RECT, CANVAS_WIDTH } from '@halfsies/shared';
+import { CANVAS_RECT, ZONE_WIDTH } from '@halfsies/shared';
 import { PixelRatio } from 'react-native';
 import { createFrameLoop } from '#shared/lib';
 import type { SkiaSurfaceHandle } from '#shared/ui';
@@ -18,9 +18,11 @@ const RASTER_BUDGET_MS = 10;
 
 /** Advances the playback and draws its frames. Returns a function that stops it. */
 export function startReplayRenderer({ skia, surface, width, timeline, playback }: Options): () => void {
-  const scene = createScene(skia);
-  const scale = width / CANVAS_WIDTH;
-  const view = { rect: CANVAS_RECT, pixelScale: scale * PixelRatio.get() };
+  // Each zone covers a whole number of device pixels.
+  const pixelScale = Math.ceil((width * PixelRatio.get()) / 2) / ZONE_WIDTH;
+  const scene = createScene(skia, pixelScale);
+  const scale = pixelScale / PixelRatio.get();
+  const view = { rect: CANVAS_RECT, pixelScale };
   let previousFrameTime: number | null = null;
 
   function renderFrame(): boolean {
