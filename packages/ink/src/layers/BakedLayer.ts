@@ -8,8 +8,8 @@ import { decodeLayerCache, encodeLayerCache } from './layerCache';
 import { getStrokeBounds, readMarks } from './strokeMarks';
 import type { Tile } from './Tile';
 
-/** A long bake shows its partial result this often. Each publication costs a texture upload per changed tile. */
-const PARTIAL_PUBLISH_INTERVAL_MS = 400;
+/** A long bake shows partial results. Each costs a texture upload per tile, so the wait doubles every time. */
+const FIRST_PARTIAL_RESULT_MS = 400;
 
 function isSameStroke(a: StrokeContent | undefined, b: StrokeContent | undefined): boolean {
   return a === b || (a?.id === b?.id && a?.points.length === b?.points.length);
@@ -32,7 +32,8 @@ export class BakedLayer {
   /** Set while the stroke at `nextIndex` is partly painted. */
   private chunkCursor: ChunkCursor | undefined;
   private publishedCount = 0;
-  private lastPublishTime = 0;
+  private bakeStartTime = 0;
+  private partialResultDelayMs = FIRST_PARTIAL_RESULT_MS;
   private hasPendingWork = false;
 
   constructor(
@@ -52,7 +53,10 @@ export class BakedLayer {
     const hasRemovals = commonCount < this.strokes.length;
     this.strokes = strokes;
     if (hasRemovals) this.rewind(commonCount);
-    if (!this.hasPendingWork) this.lastPublishTime = performance.now();
+    if (!this.hasPendingWork) {
+      this.bakeStartTime = performance.now();
+      this.partialResultDelayMs = FIRST_PARTIAL_RESULT_MS;
+    }
     this.hasPendingWork ||= hasRemovals || commonCount < strokes.length;
   }
 
@@ -73,7 +77,8 @@ export class BakedLayer {
     this.hasPendingWork = this.nextIndex < this.strokes.length;
     if (!this.hasPendingWork) {
       this.publish(this.tiles);
-    } else if (!this.chunkCursor && performance.now() - this.lastPublishTime > PARTIAL_PUBLISH_INTERVAL_MS) {
+    } else if (!this.chunkCursor && performance.now() - this.bakeStartTime > this.partialResultDelayMs) {
+      this.partialResultDelayMs = 2 * (performance.now() - this.bakeStartTime);
       this.publish(this.tiles.filter((tile) => !tile.isBehindImage));
     }
   }
@@ -130,6 +135,5 @@ export class BakedLayer {
     tiles.forEach((tile) => tile.publish());
     this.revision++;
     this.publishedCount = Math.max(this.publishedCount, this.nextIndex);
-    this.lastPublishTime = performance.now();
   }
 }

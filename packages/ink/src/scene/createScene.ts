@@ -11,12 +11,13 @@ import { drawOverGround, EMPTY_CONTENT } from './ground';
 import { readLayerPixels } from './readLayerPixels';
 
 /** Up to this magnification the base layer looks sharp. */
-const MAX_BASE_PIXEL_SCALE = 1.1;
+const MAX_MAGNIFICATION = 1.1;
 
-export function createScene(skia: SkiaApi): Scene {
+/** A scene that is only ever shown small is cheaper with a lower `baseScale`. Its caches suit no other scale. */
+export function createScene(skia: SkiaApi, baseScale = 1): Scene {
   const painter = new Painter(skia);
   const gridPainter = new GridPainter(skia);
-  const baseLayer = new InkLayer(painter, CANVAS_RECT, 1);
+  const baseLayer = new InkLayer(painter, CANVAS_RECT, baseScale);
   /** The magnified view at the screen's resolution, and its replacement until that is fully baked. */
   let detailLayer: InkLayer | undefined;
   let nextDetailLayer: InkLayer | undefined;
@@ -28,7 +29,7 @@ export function createScene(skia: SkiaApi): Scene {
   }
 
   function drawInk(canvas: SkCanvas, zone: Zone, view: SceneView): void {
-    if (detailLayer && view.pixelScale > MAX_BASE_PIXEL_SCALE) {
+    if (detailLayer && view.pixelScale > MAX_MAGNIFICATION * baseScale) {
       canvas.save();
       canvas.clipRect(detailLayer.rect, CLIP_INTERSECT, false);
       detailLayer.drawZone(canvas, zone, view);
@@ -49,7 +50,7 @@ export function createScene(skia: SkiaApi): Scene {
       if (coversView(nextDetailLayer)) return;
       nextDetailLayer?.dispose();
       nextDetailLayer = undefined;
-      if (pixelScale <= MAX_BASE_PIXEL_SCALE) return replaceDetailLayer(undefined);
+      if (pixelScale <= MAX_MAGNIFICATION * baseScale) return replaceDetailLayer(undefined);
       if (coversView(detailLayer)) return;
       nextDetailLayer = new InkLayer(painter, rect, pixelScale);
       nextDetailLayer.setStrokes(content.finished, content.live);

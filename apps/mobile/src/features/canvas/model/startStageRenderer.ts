@@ -22,6 +22,8 @@ export type StageRenderer = { getColorAt: Scene['getColorAt']; stop: () => void 
 /** Raster time per frame while ink or the view is moving, and while nothing is. */
 const ANIMATING_BUDGET_MS = 6;
 const STATIC_BUDGET_MS = 24;
+/** Each report of progress costs a React render. */
+const PROGRESS_STEP_COUNT = 20;
 /** Saving copies megabytes, so it waits for a pause in the drawing. */
 const CACHE_SAVE_DELAY_MS = 300;
 
@@ -70,7 +72,7 @@ export function startStageRenderer({ skia, surface, session, viewportStore, onPr
   const loop = createFrameLoop(() => {
     const hasPendingWork = rasterizeScene();
     if (!hasPendingWork || presentedRevision !== scene.getBakeRevision()) presentScene();
-    const progress = scene.getProgress();
+    const progress = Math.floor(scene.getProgress() * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT;
     if (progress !== reportedProgress) onProgress(progress);
     reportedProgress = progress;
     return hasPendingWork;
