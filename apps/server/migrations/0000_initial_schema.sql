@@ -73,7 +73,7 @@ CREATE TABLE "strokes" (
 	"paint_order" integer NOT NULL,
 	"rev" integer NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,
-	CONSTRAINT "strokes_room_code_id_pk" PRIMARY KEY("room_code","id"),
+	CONSTRAINT "strokes_id_room_code_pk" PRIMARY KEY("id","room_code"),
 	CONSTRAINT "strokes_by_rev" UNIQUE("room_code","rev"),
 	CONSTRAINT "strokes_color_format" CHECK ("strokes"."color" ~ '^#[0-9A-Fa-f]{6}$'),
 	CONSTRAINT "strokes_size_range" CHECK ("strokes"."size" between 1 and 64),

@@ -1,4 +1,5 @@
 import type { Server } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Fastify, { LogController } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import type { JWTVerifyGetKey } from 'jose';
@@ -28,12 +29,12 @@ export type Services = { googleKeySet: JWTVerifyGetKey; logger: Logger };
  * `server.close()` closes only the connections that are idle at that moment, and then waits for the others: one that
  * finishes its request and stays alive, or one that a browser opened in advance and never used.
  */
-function closeRemainingConnections(server: Server): void {
-  const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS).unref();
-  setTimeout(() => {
-    clearInterval(idleTimer);
-    server.closeAllConnections();
-  }, HTTP_DRAIN_TIMEOUT_MS).unref();
+async function closeRemainingConnections(server: Server): Promise<void> {
+  for (let elapsedMs = 0; elapsedMs < HTTP_DRAIN_TIMEOUT_MS; elapsedMs += IDLE_CHECK_INTERVAL_MS) {
+    await sleep(IDLE_CHECK_INTERVAL_MS, undefined, { ref: false });
+    server.closeIdleConnections();
+  }
+  server.closeAllConnections();
 }
 
 /** Migrates the database and builds the HTTP and socket server. `app.close()` drains and releases everything. */
@@ -59,7 +60,7 @@ export async function createApp(config: Config, { googleKeySet, logger }: Servic
 
   app.addHook('preClose', async () => {
     await drainSockets();
-    closeRemainingConnections(app.server);
+    void closeRemainingConnections(app.server);
   });
   app.addHook('onClose', async () => {
     await db.$client.end();

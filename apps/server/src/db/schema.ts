@@ -153,7 +153,8 @@ export const strokes = pg.pgTable(
     createdAt: defineTimestamp('created_at'),
   },
   (table) => [
-    pg.primaryKey({ columns: [table.roomCode, table.id] }),
+    // With `id` first, the planner cannot use this index to scan a whole room.
+    pg.primaryKey({ columns: [table.id, table.roomCode] }),
     pg.unique('strokes_by_rev').on(table.roomCode, table.rev),
     pg.foreignKey({
       name: 'strokes_zone_matches_seat',

@@ -26,7 +26,7 @@ export class Inbox {
   private isClosed = false;
   private windowStartTime = 0;
   private windowEventCount = 0;
-  private windowTimer: NodeJS.Timeout | undefined;
+  private windowTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly transport: Transport,

@@ -13,12 +13,11 @@ function selectSeatRecords(tx: Queryable, codes: string[]): Promise<SeatRecord[]
 
 function selectStrokeRecords(tx: Queryable, references: StrokeReference[]): Promise<StrokeRecord[]> {
   const { roomCode, id, seatId, pointCount, isPartial, status, seq, order, rev, createdAt } = strokes;
-  const codes = sql.param(references.map((reference) => reference.code));
-  const ids = sql.param(references.map((reference) => reference.id));
+  const ids = references.map((reference) => reference.id);
   return tx
     .select({ roomCode, id, seatId, pointCount, isPartial, status, seq, order, rev, createdAt })
     .from(strokes)
-    .where(sql`(${roomCode}, ${id}) in (select * from unnest(${codes}::text[], ${ids}::uuid[]))`);
+    .where(isAnyOf(id, ids));
 }
 
 /** Locks the rooms that `references` name, and returns their working copies by code. */
