@@ -12,7 +12,7 @@ export const ACCOUNT_PICKER_PAGE = renderHtmlPage(
   </form>
   <form method="post">
     <label for="name">Name</label>
-    <input id="name" name="name" placeholder="Anyone else" autocomplete="off" required />
+    <input id="name" name="name" autocomplete="off" required />
     <button class="primary">Sign in</button>
   </form>
   <form method="post"><button name="cancel" value="true">Cancel</button></form>`,

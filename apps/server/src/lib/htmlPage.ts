@@ -6,6 +6,7 @@ export function renderHtmlPage(title: string, bodyHtml: string): string {
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${title}</title>
+        <link rel="icon" href="data:," />
         <style>
           :root {
             color-scheme: dark;
