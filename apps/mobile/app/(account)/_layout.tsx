@@ -9,6 +9,8 @@ export default function AccountLayout() {
   return (
     <SessionGuard>
       <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+        {/* The first screen is where the stack restarts after an error. */}
+        <Stack.Screen name="index" />
         {/* A stroke that starts at the screen's edge must not swipe back. */}
         <Stack.Screen name="room/[code]" options={{ gestureEnabled: false }} />
       </Stack>
