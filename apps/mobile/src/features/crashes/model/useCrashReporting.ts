@@ -30,7 +30,9 @@ export function useCrashReporting(isSettingLoaded: boolean): void {
       enableAutoSessionTracking: false,
       enableCaptureFailedRequests: false,
       sendClientReports: false,
-      beforeSend: (event) => scrubReport(event, listSecrets()),
+      // Sentry.close() keeps accepting events until it has flushed.
+      beforeSend: (event) =>
+        useDeviceStore.getState().isCrashReportingEnabled ? scrubReport(event, listSecrets()) : null,
     });
   }, [sentryDsn, isSettingLoaded, isEnabled]);
 }
