@@ -1,23 +1,31 @@
 import { parseRoomCode } from '@halfsies/shared';
-import { Redirect, usePathname } from 'expo-router';
-import { useEffect, type ReactNode } from 'react';
+import { router, useFocusEffect, useLocalSearchParams, usePathname } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useDeviceStore, useSessionStore } from '#shared/model';
 import { AccountProvider } from '../AccountProvider';
 
 type Props = { children: ReactNode };
 
-function SignInRedirect() {
-  const inviteCode = parseRoomCode(usePathname());
-  useEffect(() => {
-    if (inviteCode) useDeviceStore.setState({ pendingInviteCode: inviteCode });
-  }, [inviteCode]);
-  return <Redirect href="/sign-in" />;
+function SignInRedirect({ linkedCode }: { linkedCode: string | undefined }) {
+  const pathname = usePathname();
+  const [inviteCode] = useState(() => parseRoomCode(linkedCode ?? pathname));
+  useFocusEffect(
+    useCallback(() => {
+      if (inviteCode) useDeviceStore.setState({ pendingInviteCode: inviteCode });
+      // An invite may have opened over Sign-in, which must not stay under Home as a second copy.
+      router.dismissTo('/sign-in');
+    }, [inviteCode]),
+  );
+  return null;
 }
 
 /** Renders its children for a signed-in user. Anyone else goes to Sign-in, and their invite is kept for afterwards. */
 export function SessionGuard({ children }: Props) {
   const session = useSessionStore((state) => state.session);
-  if (!session) return <SignInRedirect />;
+  // When a link starts the app on Android, only the parameters hold its code: the pathname is still "/".
+  const { code } = useLocalSearchParams<{ code?: string }>();
+  const [linkedCode] = useState(session ? undefined : code);
+  if (!session) return <SignInRedirect linkedCode={linkedCode} />;
   return (
     <AccountProvider key={session.token} userId={session.user.id} token={session.token}>
       {children}
