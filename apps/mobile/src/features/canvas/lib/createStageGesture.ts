@@ -4,6 +4,7 @@ import type { TouchRouter } from './TouchRouter';
 /** Forwards every raw touch to `router`, on the JavaScript thread, where the stroke's state lives. */
 export function createStageGesture(router: TouchRouter) {
   return Gesture.Pan()
+    .withTestId('stage')
     .runOnJS(true)
     .minDistance(0)
     .onTouchesDown(({ changedTouches, pointerType }) => {
