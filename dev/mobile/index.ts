@@ -1,6 +1,10 @@
 import { startApp } from '@halfsies/mobile/startApp';
 import { createSocketConnection } from '@halfsies/sync';
+import { LogBox } from 'react-native';
 import { DEV_APP_PORT, DEV_SERVER_PORT } from './ports';
+
+// Dripsy reads this deprecated component on import. The app does not render it.
+LogBox.ignoreLogs(['SafeAreaView has been deprecated']);
 
 const serverUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://localhost:${DEV_SERVER_PORT}`;
 
