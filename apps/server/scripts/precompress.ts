@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 import zlib from 'node:zlib';
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|ico|js|json|svg|ttf|wasm)$/;
-/** The maximum, 11, takes about 20 times as long. */
+/** Higher qualities make compressing CanvasKit much slower. */
 const BROTLI_QUALITY = 9;
 
 const compressWithBrotli = promisify(zlib.brotliCompress);

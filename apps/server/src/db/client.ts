@@ -11,7 +11,8 @@ function describeConnectionError(error: unknown, { host, port, user }: pg.Client
     return `Cannot reach ${server} (${code ?? message}). Start it, or set DATABASE_URL to a running server.`;
   }
   if (error.code?.startsWith(INVALID_AUTHORIZATION_CLASS)) {
-    return `${server} rejected the credentials of user "${user}". Set DATABASE_URL to postgres://USER:PASSWORD@${host}:${port}/DATABASE.`;
+    const urlTemplate = `postgres://USER:PASSWORD@${host}:${port}/DATABASE`;
+    return `${server} rejected the credentials of user "${user}". Set DATABASE_URL to ${urlTemplate}.`;
   }
   return `${server} refused the connection: ${error.message}. Check DATABASE_URL.`;
 }

@@ -27,7 +27,7 @@ function createLimiter(app: App, errorCode: ErrorCode, options: RateLimitOptions
       await checkLimit(reply.request, { refund: true });
     },
 
-    /** Counts `action` only if it is refused. The attempt is reserved first, so concurrent requests cannot exceed the limit. */
+    /** Counts `action` only if it is refused. Reserving the attempt first also limits concurrent requests. */
     async limitRefusals<Result>(reply: FastifyReply, action: () => Promise<Result>): Promise<Result> {
       await this.consumeAttempt(reply);
       let isRefused = false;

@@ -21,5 +21,5 @@ export function createSocketContext({ cluster, db, logger, metrics }: Options) {
   const reconciler = new Reconciler(db, registry, relay);
   const notifier = createNotifier({ cluster, logger, registry, reconciler, relay });
   const writer = new StrokeWriter(db, metrics);
-  return { db, logger, metrics, registry, relay, reconciler, notifier, writer };
+  return { cluster, db, logger, metrics, registry, relay, reconciler, notifier, writer };
 }

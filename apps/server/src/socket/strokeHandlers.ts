@@ -1,39 +1,9 @@
-import {
-  clampPointsToZone,
-  type DeviceEventResults,
-  type Draft,
-  type StatusChange,
-  type StrokeReference,
-} from '@halfsies/shared';
+import { clampPointsToZone, type Draft, type StatusChange, type StrokeReference } from '@halfsies/shared';
 import { RequestError } from '../lib/errors';
 import type { StrokeChange, StrokeRecord } from '../services/strokes/types';
-import { getRoomChannel, getSeatChannel } from './channels';
+import { broadcastChange, getStoredFields } from './changeBroadcast';
 import type { Connection } from './connection';
 import type { SocketContext } from './context';
-import type { DeviceSocket } from './types';
-
-function getStoredFields({ rev, order, seq, status, createdAt }: StrokeRecord): DeviceEventResults['stroke:end'] {
-  return { rev, order, seq, status, createdAt: createdAt.toISOString() };
-}
-
-function broadcastChange(sender: DeviceSocket, change: StrokeChange, record: StrokeRecord): void {
-  const { code, id } = change;
-  const roomChannel = getRoomChannel(code);
-  if (change.type !== 'draft') {
-    const status = change.type === 'cancel' ? 'undone' : change.status;
-    sender.to(roomChannel).emit('stroke:status', { code, id, status, rev: record.rev });
-    return;
-  }
-
-  const { zone, brush, color, size, opacity, seed, points } = change;
-  const stroke = { code, id, zone, brush, color, size, opacity, seed, points, ...getStoredFields(record) };
-  const seatChannel = getSeatChannel(record.seatId);
-  sender
-    .to(roomChannel)
-    .except(seatChannel)
-    .emit('stroke:end', { mine: false, ...stroke });
-  sender.to(seatChannel).emit('stroke:end', { mine: true, ...stroke });
-}
 
 /** Commits `change` and, unless it was a repeat, broadcasts it. Returns the stored stroke, if there is one. */
 async function storeChange(
@@ -45,7 +15,7 @@ async function storeChange(
   if (!stroke || !isChanged) return stroke;
 
   context.metrics.storedChanges.inc();
-  broadcastChange(connection.socket, change, stroke);
+  broadcastChange(context, connection, change, stroke);
   for (const { watch } of context.registry.getWatchers(change.code)) {
     if (watch?.deliveredRev === stroke.rev - 1) watch.deliveredRev = stroke.rev;
   }
