@@ -1,8 +1,14 @@
 import { networkInterfaces } from 'node:os';
+import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
-import waitOn from 'wait-on';
 import { DEV_APP_PORT, DEV_SERVER_PORT } from './mobile/ports';
+
+const POLL_INTERVAL_MS = 250;
+
+async function waitForResponse(url: string): Promise<void> {
+  while (!(await fetch(url).catch(() => null))?.ok) await setTimeout(POLL_INTERVAL_MS);
+}
 
 function findLanAddress(): string {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -43,12 +49,10 @@ result.then(
   () => process.exit(1),
 );
 
-await waitOn({
-  resources: [`http-get://127.0.0.1:${DEV_SERVER_PORT}/health`, `http-get://127.0.0.1:${DEV_APP_PORT}/status`],
-  proxy: false,
-});
+await waitForResponse(`http://127.0.0.1:${DEV_SERVER_PORT}/health`);
+await waitForResponse(`http://127.0.0.1:${DEV_APP_PORT}/status`);
 console.log(`
-Halfsies is running. Ctrl-C stops it.
+Halfsies is running. The first page load compiles the app, which can take a minute. Ctrl-C stops it.
 
   Player one: open http://localhost:${DEV_APP_PORT}, sign in as Mina and create a room.
   Player two: open the same address in a private window, sign in as Theo and enter the room's code.`);

@@ -20,7 +20,8 @@ function getAppLinkHosts(serverUrl: string | undefined): string[] {
 
 /** Sentry's plugin uploads source maps in a release build, and fails that build if it has no project to upload to. */
 function getSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project } = process.env;
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
   return organization && project ? [['@sentry/react-native/expo', { organization, project }]] : [];
 }
 
