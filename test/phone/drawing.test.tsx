@@ -93,7 +93,7 @@ describe('haptics', () => {
     const partner = await signIn(SERVER_URL, 'Theo');
     await partner.joinRoom(code);
     const socket = await connectSocket(partner);
-    device.processResources.push(() => socket.close());
+    device.cleanupCallbacks.push(() => socket.close());
 
     await sendRequest(socket, 'room:join', { code });
 

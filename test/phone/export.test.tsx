@@ -76,7 +76,7 @@ describe('Share', () => {
 
   test('a later export deletes the expired file', async () => {
     const dateSpy = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + TWO_HOURS_MS);
-    device.processResources.push(() => dateSpy.mockRestore());
+    device.cleanupCallbacks.push(() => dateSpy.mockRestore());
 
     await pressButton('Save to photos');
 

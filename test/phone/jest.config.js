@@ -40,5 +40,6 @@ export default {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: './support/startServer.mjs',
   globalTeardown: './support/stopServer.mjs',
+  maxWorkers: 2,
   testTimeout: 180_000,
 };

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { emitNativeEvent, findButton, IS_ANDROID, launchApp, pressButton } from './support/app';
 import {
@@ -11,6 +11,7 @@ import {
 } from './support/signIn';
 
 const FAILURE_MESSAGE = 'Sign-in failed, try again';
+const STALE_RETURN_URL = 'halfsies://auth/return?state=stale&id_token=stale';
 
 describe('the return from the sign-in browser', () => {
   beforeEach(async () => {
@@ -46,6 +47,16 @@ describe('the return from the sign-in browser', () => {
     expect(readStoredToken()).toBeUndefined();
   });
 
+  test('a stale return URL does not end the attempt', async () => {
+    const url = await submitProviderForm();
+    closeSignInBrowser(STALE_RETURN_URL);
+    await screen.findByText(FAILURE_MESSAGE);
+
+    emitNativeEvent('url', { url });
+
+    expect(await findButton('Create room')).toBeOnTheScreen();
+  });
+
   test('a deep link that follows a dismissal signs in', async () => {
     const url = await submitProviderForm();
     closeSignInBrowser();
@@ -66,9 +77,20 @@ describe('the return from the sign-in browser', () => {
 test('a stale return URL leads a signed-in user to Home', async () => {
   await storeSession('Mina');
 
-  await launchApp({ url: 'halfsies://auth/return?state=stale&id_token=stale' });
+  await launchApp({ url: STALE_RETURN_URL });
 
   expect(await findButton('Create room')).toBeOnTheScreen();
+});
+
+test('a stale return URL leads back to the screen that was open', async () => {
+  await storeSession('Mina');
+  await launchApp();
+  await pressButton('Settings');
+  await findButton('Delete account');
+
+  await act(async () => emitNativeEvent('url', { url: STALE_RETURN_URL }));
+
+  expect(await findButton('Delete account')).toBeOnTheScreen();
 });
 
 describe('secure storage', () => {

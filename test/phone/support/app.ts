@@ -59,7 +59,7 @@ export async function killApp() {
   device.database?.close();
   device.database = null;
   await cleanupAsync();
-  for (const release of device.processResources.splice(0)) release();
+  for (const cleanUp of device.cleanupCallbacks.splice(0)) cleanUp();
   for (const eventName of ['url', 'change']) DeviceEventEmitter.removeAllListeners(eventName);
   device.frame = null;
 }

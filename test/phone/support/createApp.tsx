@@ -18,7 +18,8 @@ function createRouteContext() {
 
 /** The tests' entry point: the real routes, with the stand-in sign-in provider. */
 export function createApp({ serverUrl, ...overrides }: Partial<Services>) {
-  device.processResources.push(() => queryClient.clear());
+  // Garbage collection timers would keep Jest's worker alive.
+  queryClient.setQueryDefaults([], { gcTime: Infinity });
   const services: Services = {
     serverUrl,
     inviteOrigin: serverUrl,

@@ -31,8 +31,8 @@ export class Device {
   /** The running app's connection. */
   database: Database | null = null;
 
-  /** What the system releases when the app's process ends. */
-  readonly processResources: (() => void)[] = [];
+  /** Called when the app is killed, which every test ends with. */
+  readonly cleanupCallbacks: (() => void)[] = [];
 
   erase(): void {
     rmSync(this.directory, { recursive: true });

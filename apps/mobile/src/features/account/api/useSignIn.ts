@@ -19,6 +19,7 @@ export function useCompleteSignIn() {
     mutationFn: async (returnUrl: string) => {
       const body = consumeReturnUrl(returnUrl);
       if (!body) return;
+      useSignInStore.setState({ hasFailed: false });
       saveSession(await request({ method: 'POST', path: '/auth/google', body, responseSchema: signInResponseSchema }));
     },
   });

@@ -38,10 +38,12 @@ export async function promptForSignIn(services: Services, clientId: string): Pro
 export function consumeReturnUrl(url: string): { idToken: string; nonce: string } | null {
   const { attempt } = useSignInStore.getState();
   if (!attempt) return null;
-  useSignInStore.setState({ attempt: null });
 
   const result = createAuthRequest(attempt).parseReturnUrl(url);
-  if (result.type === 'error' && result.error?.code === 'access_denied') return null;
+  const errorCode = result.type === 'error' ? result.error?.code : undefined;
+  // A URL with another state is not this attempt's result, which may still arrive.
+  if (errorCode !== 'state_mismatch') useSignInStore.setState({ attempt: null });
+  if (errorCode === 'access_denied') return null;
   if (result.type !== 'success' || !result.params.id_token) {
     throw new Error(`The return URL holds no valid id_token (result type: ${result.type})`);
   }

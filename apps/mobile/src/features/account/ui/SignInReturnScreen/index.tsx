@@ -1,5 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
+import { navigateBack } from '#shared/lib';
+import { useSessionStore } from '#shared/model';
 import { LoadingScreen } from '#shared/ui';
 import { useCompleteSignIn } from '../../api/useSignIn';
 import { forwardResultToOpener } from '../../lib/authWindow';
@@ -15,6 +17,8 @@ export function SignInReturnScreen() {
   useEffect(() => {
     const delayMs = forwardResultToOpener() ? OPENER_TIMEOUT_MS : 0;
     const timer = setTimeout(() => {
+      // A leftover browser tab can open this route long after the sign-in.
+      if (useSessionStore.getState().session) return navigateBack();
       completeSignIn(returnUrl);
       router.dismissTo('/sign-in');
     }, delayMs);
