@@ -9,6 +9,7 @@ const STEP_COUNT = Number(process.env.SIMULATION_STEP_COUNT ?? 100);
 /** Seeds that once failed. They run with every range. */
 const REGRESSION_SEEDS = [
   2, // An undo was acknowledged before the end of its stroke, which then reappeared.
+  3, // The run stalled, with a server restart while a link was silent.
   1025, // Unacknowledged strokes swapped on screen when only the later one was known to be stored.
   1525,
 ];
