@@ -20,6 +20,7 @@ function createRouteContext() {
 export function createApp({ serverUrl, ...overrides }: Partial<Services>) {
   // Garbage collection timers would keep Jest's worker alive.
   queryClient.setQueryDefaults([], { gcTime: Infinity });
+  queryClient.setMutationDefaults([], { gcTime: Infinity });
   const services: Services = {
     serverUrl,
     inviteOrigin: serverUrl,
