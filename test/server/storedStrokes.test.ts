@@ -100,6 +100,17 @@ describe('stroke:status', () => {
     ]);
   });
 
+  it('is acknowledged after the stroke:end that was sent before it', async () => {
+    const { host } = await createActiveRoom(server);
+    const revs: number[] = [];
+    await runConcurrently(5, () => {
+      const draft = createDraft(host.room);
+      const requests = [host.sendEvent('stroke:end', draft), host.setStatus(draft.id, 'undone')];
+      return Promise.all(requests.map((request) => request.then(({ rev }) => revs.push(rev))));
+    });
+    expect(revs).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
+  });
+
   it('refuses an unknown stroke without failing the next change', async () => {
     const { host } = await createActiveRoom(server);
     const draft = createDraft(host.room);

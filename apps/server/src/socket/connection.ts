@@ -39,6 +39,7 @@ export class Connection {
   /** By id, oldest first. A stroke can start before the previous one's `stroke:end` has left the device's outbox. */
   readonly liveStrokes = new Map<string, LiveStroke>();
   watch: Watch | null = null;
+  lastChangeResult: Promise<unknown> = Promise.resolve();
   receivesLiveStrokes = false;
   isAborted = false;
   private lastContactTime = performance.now();

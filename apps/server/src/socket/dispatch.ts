@@ -29,14 +29,26 @@ function defineHandler<Name extends DeviceEventName>(
   return [name, (context, connection, payload) => handler(context, connection, schema.parse(payload))];
 }
 
+/** Makes the results of a connection's changes, and so their acknowledgements, settle in the order received. */
+function preserveOrder<Payload, Result>(
+  handler: (context: SocketContext, connection: Connection, payload: Payload) => Promise<Result>,
+): Handler<Payload, Result> {
+  return (context, connection, payload) => {
+    const result = handler(context, connection, payload);
+    const orderedResult = Promise.allSettled([connection.lastChangeResult, result]).then(() => result);
+    connection.lastChangeResult = orderedResult;
+    return orderedResult;
+  };
+}
+
 const HANDLERS = new Map([
   defineHandler('room:join', watchRoom),
   defineHandler('room:leave', (context, connection) => unwatchRoom(context, connection, 'left').then(() => ({}))),
   defineHandler('stroke:start', ({ relay }, connection, draft) => relay.startStroke(connection, draft)),
   defineHandler('stroke:points', ({ relay }, connection, batch) => relay.appendPoints(connection, batch)),
-  defineHandler('stroke:end', endStroke),
-  defineHandler('stroke:cancel', cancelStroke),
-  defineHandler('stroke:status', changeStrokeStatus),
+  defineHandler('stroke:end', preserveOrder(endStroke)),
+  defineHandler('stroke:cancel', preserveOrder(cancelStroke)),
+  defineHandler('stroke:status', preserveOrder(changeStrokeStatus)),
 ]);
 
 /** Returns null for a transient fault. */
