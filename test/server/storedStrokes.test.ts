@@ -178,6 +178,17 @@ describe('GET /rooms/:code/strokes', () => {
     expect(body.more).toBe(true);
     expect(await host.fetchStrokeIds()).toEqual(getIds(drafts));
   });
+
+  it.each([
+    { pointCount: 3, expectedCount: 2 },
+    { pointCount: 5_000, expectedCount: 1 },
+  ])('returns $expectedCount strokes of $pointCount points at limit=2', async ({ pointCount, expectedCount }) => {
+    const { code, host } = await createActiveRoom(server);
+    for (let index = 0; index < 3; index++) await host.storeStroke({ points: createPoints(pointCount) });
+    const page = await host.fetchStrokePage(code, 0, 2);
+    expect(page).toMatchObject({ rev: expectedCount, more: true });
+    expect(page.strokes).toHaveLength(expectedCount);
+  });
 });
 
 describe('reconciliation', () => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Room, SignInResponse, Stroke, StrokePage } from '@halfsies/shared';
+import { MAX_STROKES_PER_PAGE, type Room, type SignInResponse, type Stroke, type StrokePage } from '@halfsies/shared';
 import { computeSha256Hex } from '../../apps/server/src/lib/sha256';
 
 export type HttpResponse<Body> = { status: number; headers: Headers; body: Body };
@@ -33,8 +33,8 @@ export function createTestUser(
     return sendHttpRequest<Body>(serverUrl + path, method, body, token);
   }
 
-  async function fetchStrokePage(code: string, afterRev: number): Promise<StrokePage> {
-    return getSuccessBody(await request<StrokePage>('GET', `/rooms/${code}/strokes?after=${afterRev}`));
+  async function fetchStrokePage(code: string, afterRev: number, limit = MAX_STROKES_PER_PAGE): Promise<StrokePage> {
+    return getSuccessBody(await request<StrokePage>('GET', `/rooms/${code}/strokes?after=${afterRev}&limit=${limit}`));
   }
 
   /** Returns the room's strokes in paint order. */

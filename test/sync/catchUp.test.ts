@@ -64,6 +64,21 @@ test('a failed fetch is retried', async () => {
   expect(getVisibleIds(guest.session)).toEqual([missedId]);
 });
 
+test('after a failure, the rest of that catch-up asks for smaller pages', async () => {
+  const { host, guest } = await startMemoryRoom();
+  guest.fetchStrokePage.mockRejectedValueOnce(new Error('Timeout'));
+
+  for (const strokeCount of [150, 1]) {
+    await guest.setOnline(false);
+    drawStrokes(host.session, strokeCount);
+    await flushMicrotasks();
+    await guest.setOnline(true);
+    await vi.advanceTimersByTimeAsync(1_000);
+  }
+
+  expect(guest.fetchStrokePage.mock.calls.map(([, , limit]) => limit)).toEqual([1_000, 100, 100, 1_000]);
+});
+
 test('the progress rises page by page and ends as null', async () => {
   const { host, guest } = await startMemoryRoom();
   await guest.setOnline(false);
@@ -87,6 +102,6 @@ test('after a restart only the revs above the stored cursor are fetched', async 
 
   const restartedGuest = await guest.restart({ isOnline: true });
 
-  expect(restartedGuest.fetchStrokePage.mock.calls).toEqual([[server.code, 5]]);
+  expect(restartedGuest.fetchStrokePage.mock.calls).toEqual([[server.code, 5, 1_000]]);
   expect(getVisibleIds(restartedGuest.session)).toHaveLength(6);
 });

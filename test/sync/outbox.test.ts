@@ -15,8 +15,8 @@ function blockStrokeEnds(connection: MemoryConnection) {
 }
 
 test.each([
-  { pointCount: 3, strokeCount: 150, expectedCount: 100 },
-  { pointCount: MAX_POINTS_PER_STROKE, strokeCount: 10, expectedCount: 4 },
+  { pointCount: 25, strokeCount: 150, expectedCount: 50 },
+  { pointCount: MAX_POINTS_PER_STROKE, strokeCount: 10, expectedCount: 1 },
 ])(
   '$expectedCount strokes of $pointCount points are sent ahead of their acknowledgements',
   async ({ pointCount, strokeCount, expectedCount }) => {
@@ -29,6 +29,28 @@ test.each([
     expect(payloads).toMatchObject(ids.slice(0, expectedCount).map((id) => ({ id })));
   },
 );
+
+test('at 32 kbit/s, no change of a long queue waits 10 s for the link', async () => {
+  const { host } = await startMemoryRoom();
+  await host.setOnline(false);
+  drawStrokes(host.session, 100, 200);
+  const sendRequest = host.connection.sendRequest.bind(host.connection);
+  const bytesPerMs = 4;
+  const delaysMs: number[] = [];
+  let arrivalTime = 0;
+  vi.spyOn(host.connection, 'sendRequest').mockImplementation(async (name, payload) => {
+    arrivalTime = Math.max(arrivalTime, Date.now()) + JSON.stringify(payload).length / bytesPerMs;
+    delaysMs.push(arrivalTime - Date.now());
+    await new Promise((resolve) => setTimeout(resolve, delaysMs.at(-1)));
+    return sendRequest(name, payload);
+  });
+
+  await host.setOnline(true);
+  await vi.runAllTimersAsync();
+
+  expect(host.client.state.getState().pendingCount).toBe(0);
+  expect(Math.max(...delaysMs)).toBeLessThan(10_000);
+});
 
 test('a live stroke is not streamed ahead of unsent entries', async () => {
   const { host } = await startMemoryRoom();
@@ -110,6 +132,18 @@ test('resync replaces a connection that reports connected but does not answer', 
   await vi.advanceTimersByTimeAsync(3_000);
 
   expect(reconnect).toHaveBeenCalledOnce();
+});
+
+test('resync keeps a connection that delivers other packets while the probe is unanswered', async () => {
+  const { host, guest } = await startMemoryRoom();
+  vi.spyOn(host.connection, 'sendRequest').mockReturnValueOnce(new Promise(() => {}));
+  const reconnect = vi.spyOn(host.connection, 'reconnect');
+
+  host.client.resync();
+  drawStrokes(guest.session, 1);
+  await vi.advanceTimersByTimeAsync(3_000);
+
+  expect(reconnect).not.toHaveBeenCalled();
 });
 
 test.each([true, false])('resync keeps a connection that answers (room open: %s)', async (isRoomOpen) => {

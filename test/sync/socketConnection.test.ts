@@ -27,7 +27,7 @@ async function connectToBareServer(refusalMessages: string[] = []) {
   });
   const waitForStatuses = (...expectedStatuses: string[]) =>
     waitUntil(() => expect(statuses).toEqual(expectedStatuses));
-  return { connection, sockets, waitForStatuses };
+  return { connection, server, sockets, waitForStatuses };
 }
 
 test('a handshake that is refused as unauthorized is final', async () => {
@@ -67,6 +67,36 @@ test('reconnect rejects pending requests without reporting an outage', async () 
 
   await expect(request).rejects.toThrow('disconnected');
   await waitForStatuses('connected', 'connecting', 'connected');
+});
+
+test.each([
+  { elapsedMs: 0, expectedCount: 1 },
+  { elapsedMs: 3_000, expectedCount: 2 },
+])('reconnect $elapsedMs ms into a handshake makes $expectedCount in all', async ({ elapsedMs, expectedCount }) => {
+  vi.useFakeTimers({ toFake: ['Date'] });
+  const { connection, server } = await connectToBareServer();
+  let handshakeCount = 0;
+  server.engine.on('connection', () => handshakeCount++);
+
+  server.engine.once('connection', () => {
+    vi.setSystemTime(Date.now() + elapsedMs);
+    connection.reconnect();
+  });
+
+  expect(await new Promise((resolve) => connection.onStatusChange(resolve))).toBe('connected');
+  expect(handshakeCount).toBe(expectedCount);
+});
+
+test('an acknowledgement is reported as a packet', async () => {
+  const { connection, sockets, waitForStatuses } = await connectToBareServer();
+  await waitForStatuses('connected');
+  sockets[0]!.on('room:leave', (_payload, acknowledge) => acknowledge({ ok: true }));
+  const onPacket = vi.fn();
+  connection.onPacket(onPacket);
+
+  await connection.sendRequest('room:leave', {});
+
+  expect(onPacket).toHaveBeenCalled();
 });
 
 test('an acknowledgement timeout closes the transport', async () => {

@@ -22,9 +22,13 @@ export const MAX_BRUSH_SIZE = 64;
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 export const MAX_SAVED_COLORS = 24;
+export const MAX_RECENT_ROOMS = 100;
 export const MAX_POINTS_PER_STROKE = 5_000;
 export const MAX_STROKES_PER_ZONE = 25_000;
 export const MAX_POINTS_PER_ZONE = 2_000_000;
+
+/** The default and the maximum `limit` of a page of a room's history. */
+export const MAX_STROKES_PER_PAGE = 1_000;
 
 /** A live stroke's points are sent after this interval or at this count, whichever comes first. */
 export const POINT_BATCH_INTERVAL_MS = 50;

@@ -20,6 +20,8 @@ export interface RealtimeConnection {
     name: Name,
     listener: (payload: BroadcastPayloads[Name]) => void,
   ): Unsubscribe;
+  /** Fires for everything that arrives: acknowledgements, broadcasts and heartbeats. */
+  onPacket(listener: () => void): Unsubscribe;
   /** Sends without an acknowledgement. Does nothing while disconnected. */
   sendEvent<Name extends DeviceEventName>(name: Name, payload: DeviceEventPayloads[Name]): void;
   /** Rejects while disconnected, on a disconnect and on an acknowledgement timeout. Nothing is buffered. */
@@ -27,7 +29,7 @@ export interface RealtimeConnection {
     name: Name,
     payload: DeviceEventPayloads[Name],
   ): Promise<Acknowledgement<Name>>;
-  /** Replaces the current transport now, without waiting for a ping timeout or a backoff delay. */
+  /** Replaces the transport without waiting for a ping timeout or a backoff delay, unless its handshake just began. */
   reconnect(): void;
   close(): void;
 }
@@ -42,5 +44,5 @@ export interface KeyValueStorage {
   deleteByPrefix(prefix: string): Promise<void>;
 }
 
-/** `GET /rooms/:code/strokes?after=afterRev`. Rejects on any failure. */
-export type FetchStrokePage = (code: string, afterRev: number) => Promise<StrokePage>;
+/** `GET /rooms/:code/strokes?after=afterRev&limit=limit`. Rejects on any failure. */
+export type FetchStrokePage = (code: string, afterRev: number, limit: number) => Promise<StrokePage>;

@@ -7,6 +7,8 @@ import type { ConnectionStatus, RealtimeConnection } from './ports';
 import { Timer } from './timer';
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** `reconnect` keeps a handshake that is younger than this. An older one may have begun on a network that is gone. */
+const HANDSHAKE_GRACE_MS = 3_000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 15_000;
 /** A server that accepts connections but fails every write closes them sooner, so the backoff keeps growing. */
 const STABLE_CONNECTION_MS = 2_000;
@@ -19,14 +21,17 @@ const UNAUTHORIZED_MESSAGE: ErrorCode = 'unauthorized';
 export function createSocketConnection({ url, token }: { url: string; token: string }): RealtimeConnection {
   const status = createStore<ConnectionStatus>(() => 'connecting');
   const broadcasts = createNanoEvents();
+  const transportEvents = createNanoEvents<{ packet: () => void }>();
   const backoffTimer = new Timer();
   // Lets the server close the previous socket, whose delayed events could otherwise arrive after the resent ones.
   const instanceId = Math.random().toString(36).slice(2);
   let failureCount = 0;
   let isClosed = false;
+  let handshakeStartTime = 0;
   let socket = openSocket();
 
   function openSocket(): Socket {
+    handshakeStartTime = Date.now();
     return io(url, {
       auth: { token, instanceId },
       transports: ['websocket'],
@@ -35,6 +40,7 @@ export function createSocketConnection({ url, token }: { url: string; token: str
       reconnection: false,
     })
       .on('connect', () => {
+        socket.io.engine.on('packet', () => transportEvents.emit('packet'));
         backoffTimer.start(STABLE_CONNECTION_MS, () => (failureCount = 0));
         status.setState('connected');
       })
@@ -53,11 +59,11 @@ export function createSocketConnection({ url, token }: { url: string; token: str
 
   function scheduleRetry(): void {
     discardSocket();
-    backoffTimer.start(getRetryDelay(failureCount++), reconnect);
+    backoffTimer.start(getRetryDelay(failureCount++), replaceSocket);
     status.setState('disconnected');
   }
 
-  function reconnect(): void {
+  function replaceSocket(): void {
     if (isClosed) return;
     discardSocket();
     socket = openSocket();
@@ -75,6 +81,7 @@ export function createSocketConnection({ url, token }: { url: string; token: str
     getStatus: status.getState,
     onStatusChange: (listener) => status.subscribe((nextStatus) => listener(nextStatus)),
     onBroadcast: (name, listener) => broadcasts.on(name, listener),
+    onPacket: (listener) => transportEvents.on('packet', listener),
     sendEvent(name, payload) {
       if (socket.connected) socket.emit<string>(name, payload);
     },
@@ -90,7 +97,10 @@ export function createSocketConnection({ url, token }: { url: string; token: str
         throw error;
       }
     },
-    reconnect,
+    reconnect() {
+      const isHandshaking = socket.active && !socket.connected;
+      if (!isHandshaking || Date.now() - handshakeStartTime >= HANDSHAKE_GRACE_MS) replaceSocket();
+    },
     close: () => closeConnection('disconnected'),
   };
 }

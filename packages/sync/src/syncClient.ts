@@ -87,9 +87,12 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
 
   async function probeConnection(): Promise<void> {
     const timeout = setTimeout(() => connection.reconnect(), PROBE_TIMEOUT_MS);
+    // On a slow link the request queues behind the outbox, so any packet counts as an answer.
+    const unsubscribe = connection.onPacket(() => clearTimeout(timeout));
     if (session && !session.isClosed()) await session.rejoinRoom();
     else await connection.sendRequest('room:leave', {}).catch(() => null);
     clearTimeout(timeout);
+    unsubscribe();
   }
 
   return {

@@ -28,17 +28,25 @@ export class MemoryConnection implements RealtimeConnection {
 
   onBroadcast: RealtimeConnection['onBroadcast'] = (name, listener) => this.subscribe(name, listener);
 
+  onPacket: RealtimeConnection['onPacket'] = (listener) => this.subscribe('packet', listener);
+
   sendEvent(name: DeviceEventName, payload: object) {
     this.deliverEvent(name, payload).catch(() => {});
   }
 
-  sendRequest<Name extends DeviceEventName>(name: Name, payload: object) {
-    return this.deliverEvent(name, payload) as Promise<Acknowledgement<Name>>;
+  async sendRequest<Name extends DeviceEventName>(name: Name, payload: object) {
+    const acknowledgement = await this.deliverEvent(name, payload);
+    this.emitter.emit('packet');
+    return acknowledgement as Acknowledgement<Name>;
   }
 
   deliverBroadcast(name: BroadcastName, payload: object) {
     const payloadCopy = structuredClone(payload);
-    queueMicrotask(() => this.status === 'connected' && this.emitter.emit(name, payloadCopy));
+    queueMicrotask(() => {
+      if (this.status !== 'connected') return;
+      this.emitter.emit('packet');
+      this.emitter.emit(name, payloadCopy);
+    });
   }
 
   reconnect() {

@@ -32,6 +32,6 @@ export function registerRoomRoutes(app: App, { db, notifier }: RouteContext, lim
   app.get(
     '/rooms/:code/strokes',
     { schema: { params: roomReferenceSchema, querystring: strokePageQuerySchema } },
-    ({ session, params, query }) => getStrokePage(db, session.userId, params.code, query.after),
+    ({ session, params, query }) => getStrokePage(db, session.userId, params.code, query),
   );
 }

@@ -1,4 +1,11 @@
-import { FORMER_ARTIST_NAME, GUEST_ZONE, HOST_ZONE, type RecentRoom, type Room } from '@halfsies/shared';
+import {
+  FORMER_ARTIST_NAME,
+  GUEST_ZONE,
+  HOST_ZONE,
+  MAX_RECENT_ROOMS,
+  type RecentRoom,
+  type Room,
+} from '@halfsies/shared';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { runTransaction, type Database } from '../db/database';
@@ -11,7 +18,6 @@ import { getMemberIds, isUserBanned } from './seats';
 import { lockUser } from './users';
 
 const MAX_CODE_ATTEMPTS = 5;
-const MAX_RECENT_ROOMS = 100;
 
 export function createRoom(db: Database, userId: string, createCode = createRandomRoomCode): Promise<Room> {
   return runTransaction(db, async (tx) => {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { BRUSHES, MAX_BRUSH_SIZE, MAX_POINTS_PER_STROKE, MIN_BRUSH_SIZE } from '../constants';
+import { BRUSHES, MAX_BRUSH_SIZE, MAX_POINTS_PER_STROKE, MAX_STROKES_PER_PAGE, MIN_BRUSH_SIZE } from '../constants';
 import { countPoints, VALUES_PER_POINT } from '../points';
 import { revSchema, roomCodeSchema, timestampSchema, zoneSchema } from './common';
 
@@ -71,6 +71,11 @@ export type StrokeReference = z.infer<typeof strokeReferenceSchema>;
 export const statusChangeSchema = strokeReferenceSchema.extend({ status: strokeStatusSchema.exclude(['drawing']) });
 export type StatusChange = z.infer<typeof statusChangeSchema>;
 
-export const strokePageQuerySchema = z.object({ after: z.coerce.number().pipe(revSchema).default(0) });
+export const strokePageQuerySchema = z.object({
+  after: z.coerce.number().pipe(revSchema).default(0),
+  limit: z.coerce.number().int().min(1).max(MAX_STROKES_PER_PAGE).default(MAX_STROKES_PER_PAGE),
+});
+export type StrokePageQuery = z.infer<typeof strokePageQuerySchema>;
+
 export const strokePageSchema = z.object({ strokes: z.array(strokeSchema), rev: revSchema, more: z.boolean() });
 export type StrokePage = z.infer<typeof strokePageSchema>;

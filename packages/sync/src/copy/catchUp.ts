@@ -1,12 +1,20 @@
+import { MAX_STROKES_PER_PAGE } from '@halfsies/shared';
 import { getRetryDelay } from '../backoff';
 import type { FetchStrokePage } from '../ports';
 import { Timer } from '../timer';
 import type { RoomCopy } from './roomCopy';
 
+/** A full page can exceed the request timeout on a slow link, so after a failure a catch-up uses this limit. */
+const REDUCED_PAGE_LIMIT = 100;
+
 /** Applies the page after the copy's cursor. Resolves to false if the request fails or the cursor does not advance. */
-export async function fetchNextPage(copy: RoomCopy, fetchStrokePage: FetchStrokePage): Promise<boolean> {
+export async function fetchNextPage(
+  copy: RoomCopy,
+  fetchStrokePage: FetchStrokePage,
+  limit = MAX_STROKES_PER_PAGE,
+): Promise<boolean> {
   const { cursor, generation } = copy;
-  const page = await fetchStrokePage(copy.code, cursor).catch(() => null);
+  const page = await fetchStrokePage(copy.code, cursor, limit).catch(() => null);
   if (!page || copy.generation !== generation) return false;
   copy.applyPage(page);
   return copy.cursor > cursor;
@@ -18,6 +26,7 @@ export class CatchUp {
   private isFetching = false;
   private startRev: number | null = null;
   private failureCount = 0;
+  private pageLimit = MAX_STROKES_PER_PAGE;
   private readonly retryTimer = new Timer();
 
   constructor(
@@ -41,6 +50,7 @@ export class CatchUp {
   async fetchIfBehind(): Promise<void> {
     if (this.isFetching) return;
     this.retryTimer.stop();
+    if (!this.copy.isBehind) this.pageLimit = MAX_STROKES_PER_PAGE;
     if (!this.isEnabled || !this.copy.room || !this.copy.isBehind) {
       this.startRev = null;
       return;
@@ -48,14 +58,15 @@ export class CatchUp {
 
     this.startRev ??= this.copy.cursor;
     this.isFetching = true;
-    const hasAdvanced = await fetchNextPage(this.copy, this.fetchStrokePage);
+    const hasAdvanced = await fetchNextPage(this.copy, this.fetchStrokePage, this.pageLimit);
     this.isFetching = false;
 
     if (hasAdvanced) {
       this.failureCount = 0;
       void this.fetchIfBehind();
-    } else if (this.isEnabled) {
-      this.retryTimer.start(getRetryDelay(this.failureCount++), () => void this.fetchIfBehind());
+    } else {
+      this.pageLimit = REDUCED_PAGE_LIMIT;
+      if (this.isEnabled) this.retryTimer.start(getRetryDelay(this.failureCount++), () => void this.fetchIfBehind());
     }
   }
 }

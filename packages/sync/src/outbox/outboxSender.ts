@@ -3,9 +3,13 @@ import type { RealtimeConnection } from '../ports';
 import type { Change } from '../storage/formats';
 import type { Outbox, OutboxEntry } from './outbox';
 
-/** The send window. The point limit, about 200 KB, keeps heartbeats from queueing behind strokes on a slow link. */
-const MAX_UNACKNOWLEDGED_ENTRIES = 100;
-const MAX_UNACKNOWLEDGED_POINTS = 20_000;
+/**
+ * The send window, about 25 KB. Heartbeats and later requests queue behind it while their timeouts run, so its size
+ * determines the slowest link that keeps a connection.
+ */
+const MAX_UNACKNOWLEDGED_POINTS = 2_500;
+/** An event's other fields take about as many bytes as this many points. */
+const OVERHEAD_POINTS_PER_ENTRY = 25;
 
 /** The entries that await an acknowledgement on one transport. */
 type SendWindow = { entries: Set<OutboxEntry>; pointCount: number; isOpen: boolean; lastRequest?: Promise<unknown> };
@@ -47,9 +51,9 @@ export class OutboxSender {
   }
 
   private fillWindow(): void {
-    while (hasCapacity(this.sendWindow)) {
+    while (this.sendWindow.isOpen) {
       const entry = this.findUnsentEntry();
-      if (!entry) return;
+      if (!entry || !hasCapacity(this.sendWindow, entry)) return;
       void this.sendEntry(entry, this.sendWindow);
     }
   }
@@ -63,7 +67,7 @@ export class OutboxSender {
 
   private async sendEntry(entry: OutboxEntry, sendWindow: SendWindow): Promise<void> {
     const { name, payload } = entry.change;
-    const pointCount = name === 'stroke:end' ? countPoints(payload.points) : 0;
+    const pointCount = getSizeInPoints(entry);
     sendWindow.entries.add(entry);
     sendWindow.pointCount += pointCount;
 
@@ -96,6 +100,11 @@ function createSendWindow(): SendWindow {
   return { entries: new Set(), pointCount: 0, isOpen: false };
 }
 
-function hasCapacity({ isOpen, entries, pointCount }: SendWindow): boolean {
-  return isOpen && entries.size < MAX_UNACKNOWLEDGED_ENTRIES && pointCount < MAX_UNACKNOWLEDGED_POINTS;
+function getSizeInPoints({ change }: OutboxEntry): number {
+  return OVERHEAD_POINTS_PER_ENTRY + (change.name === 'stroke:end' ? countPoints(change.payload.points) : 0);
+}
+
+/** An entry that is larger than the window is sent alone. */
+function hasCapacity({ entries, pointCount }: SendWindow, entry: OutboxEntry): boolean {
+  return entries.size === 0 || pointCount + getSizeInPoints(entry) <= MAX_UNACKNOWLEDGED_POINTS;
 }

@@ -1,15 +1,20 @@
-import type { StrokePage } from '@halfsies/shared';
+import { MAX_POINTS_PER_STROKE, type StrokePage, type StrokePageQuery } from '@halfsies/shared';
 import { and, eq, getTableColumns, gt, lt, lte, min, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { strokes } from '../../db/schema';
 import { getRoom } from '../roomSnapshots';
 
-/** These bound a page's memory, and how long serializing it blocks the event loop. */
-const MAX_REVS_PER_PAGE = 1_000;
-const MAX_POINTS_PER_PAGE = 60_000;
+/** With `limit`, this bounds a page's bytes, and how long serializing it blocks the event loop. */
+const POINT_BUDGET_PER_STROKE = 60;
 
-/** Returns the strokes that changed after `afterRev`, in rev order. */
-export async function getStrokePage(db: Database, userId: string, code: string, afterRev: number): Promise<StrokePage> {
+/** Returns up to `limit` of the strokes that changed after `afterRev`, in rev order. */
+export async function getStrokePage(
+  db: Database,
+  userId: string,
+  code: string,
+  { after: afterRev, limit }: StrokePageQuery,
+): Promise<StrokePage> {
+  const maxPointCount = Math.max(limit * POINT_BUDGET_PER_STROKE, MAX_POINTS_PER_STROKE);
   const room = await getRoom(db, userId, code);
   const runningPointCount = sql`sum(${strokes.pointCount}) over (order by ${strokes.rev})`.as('running_point_count');
   const isChangedAfterRev = and(eq(strokes.roomCode, code), gt(strokes.rev, afterRev));
@@ -21,7 +26,7 @@ export async function getStrokePage(db: Database, userId: string, code: string, 
   const candidates = db
     .select({ ...getTableColumns(strokes), runningPointCount })
     .from(strokes)
-    .where(and(isChangedAfterRev, lt(strokes.rev, sql`${firstRev} + ${MAX_REVS_PER_PAGE}`)))
+    .where(and(isChangedAfterRev, lt(strokes.rev, sql`${firstRev} + ${limit}`)))
     .as('candidates');
 
   const { id, zone, brush, color, size, opacity, seed, points, status, seq, order, rev, createdAt } = candidates;
@@ -29,7 +34,7 @@ export async function getStrokePage(db: Database, userId: string, code: string, 
   const rows = await db
     .select({ id, zone, brush, color, size, opacity, seed, points, status, seq, order, rev, createdAt, mine })
     .from(candidates)
-    .where(lte(candidates.runningPointCount, MAX_POINTS_PER_PAGE))
+    .where(lte(candidates.runningPointCount, maxPointCount))
     .orderBy(rev);
 
   const pageRev = rows.at(-1)?.rev ?? room.rev;

@@ -43,13 +43,13 @@ export function useAccountLifecycle(userId: string, token: string): Account | nu
       connection: createConnection(token),
       createUuid: randomUUID,
       onError: ({ message }) => showNotice(message, 'error'),
-      fetchStrokePage: (code, afterRev) =>
+      fetchStrokePage: (code, afterRev, limit) =>
         queryClient.query({
-          queryKey: ['account', 'strokes', code, afterRev],
+          queryKey: ['account', 'strokes', code, afterRev, limit],
           queryFn: () =>
             request({
               method: 'GET',
-              path: `/rooms/${code}/strokes?after=${afterRev}`,
+              path: `/rooms/${code}/strokes?after=${afterRev}&limit=${limit}`,
               responseSchema: strokePageSchema,
             }),
           gcTime: 0,
