@@ -94,6 +94,17 @@ test('the counts report the progress of a draining queue', async () => {
   expect(counts).toEqual(['0+3', '1+2', '2+1', '0+0']);
 });
 
+test("hasUnsentChanges ignores another room's entries", async () => {
+  const { host } = await startMemoryRoom();
+  await host.setOnline(false);
+  drawStrokes(host.session, 1);
+
+  const otherSession = host.client.openRoom('red-fox-42');
+  await flushMicrotasks();
+
+  expect(otherSession.state.getState()).toMatchObject({ isHydrated: true, hasUnsentChanges: false });
+});
+
 test('the order survives restarts with the clock set back', async () => {
   const { host, guest } = await startMemoryRoom();
   await host.setOnline(false);

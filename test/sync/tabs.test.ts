@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { drawStroke, drawStrokes, getVisibleIds } from './support/drawing';
 import { flushMicrotasks, startMemoryDevice, startMemoryRoom } from './support/memoryDevice';
 
@@ -33,6 +33,21 @@ test('a tab sends the strokes of a tab that was closed offline', async () => {
 
   expect(getVisibleIds(guest.session)).toEqual(ids);
   expect(getVisibleIds(secondTab.session)).toEqual(ids);
+});
+
+test.each(['reloadOutbox', 'resync'] as const)("%s finds another tab's unsent stroke", async (methodName) => {
+  const { firstTab, secondTab } = await openTwoTabs();
+  await firstTab.setOnline(false);
+  await secondTab.setOnline(false);
+  vi.spyOn(secondTab.connection, 'reconnect').mockReturnValue();
+  drawStroke(firstTab.session);
+  await flushMicrotasks();
+
+  secondTab.client[methodName]();
+  await flushMicrotasks();
+
+  expect(secondTab.client.state.getState().pendingCount).toBe(1);
+  expect(secondTab.session.state.getState().hasUnsentChanges).toBe(true);
 });
 
 test('a tab does not repeat an undo that another tab has sent and redone', async () => {

@@ -105,7 +105,9 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     },
     loadStrokes: (code) => copies.runWithCopy(code, loadStrokes),
     deleteRoom: (code) => copies.runWithCopy(code, deleteRoom),
+    reloadOutbox: () => outbox.loadEntries(),
     resync() {
+      void outbox.loadEntries();
       if (connection.getStatus() === 'connected') void probeConnection();
       else connection.reconnect();
     },

@@ -34,7 +34,9 @@ export interface SyncClient {
   loadStrokes(code: string): Promise<StrokesByZone>;
   /** Deletes a room's copy, outbox entries and redo stack. */
   deleteRoom(code: string): Promise<void>;
-  /** Verifies the connection and catches up. Call it on returning to the foreground and on a network change. */
+  /** Reads the entries that other browser tabs have added to the outbox. Resolves to false if the read fails. */
+  reloadOutbox(): Promise<boolean>;
+  /** Reloads the outbox, verifies the connection and catches up. Call it in the foreground and on a network change. */
   resync(): void;
   /** Closes the connection and resolves once all storage writes have finished. */
   close(): Promise<void>;
@@ -65,6 +67,8 @@ export type RoomSessionState = {
   /** The fraction of missed changes fetched so far, or null when no catch-up is running. */
   catchUpProgress: number | null;
   strokes: StrokesByZone;
+  /** True while the outbox holds an entry for this room. */
+  hasUnsentChanges: boolean;
   canUndo: boolean;
   canRedo: boolean;
   isPartnerOnline: boolean;

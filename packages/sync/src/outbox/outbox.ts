@@ -42,6 +42,13 @@ export class Outbox {
     return [...this.entries].filter((entry) => entry.change.payload.code === code);
   }
 
+  hasRoomEntries(code: string): boolean {
+    for (const entry of this.entries) {
+      if (entry.change.payload.code === code) return true;
+    }
+    return false;
+  }
+
   getStrokeEntries(strokeId: string): readonly OutboxEntry[] {
     return this.entriesByStrokeId.get(strokeId) ?? [];
   }
@@ -66,11 +73,14 @@ export class Outbox {
     this.events.emit('change', payload);
   }
 
-  /** Reconciles the entries with the disk, where an earlier run or another tab may have added or deleted some. */
-  async loadEntries(): Promise<void> {
+  /**
+   * Reconciles the entries with the disk, where an earlier run or another tab may have added or deleted some.
+   * Resolves to false if the read fails.
+   */
+  async loadEntries(): Promise<boolean> {
     const storedEntries = [...this.entries].filter((entry) => entry.isStored);
     const items = await this.storage.readEntries(OUTBOX_KEY_PREFIX);
-    if (!items) return;
+    if (!items) return false;
 
     // Another tab delivered these. Only a status change is unsafe to repeat, since it could reverse a later one.
     const keys = new Set(items.map(([key]) => key));
@@ -84,6 +94,7 @@ export class Outbox {
     for (const entry of newEntries) this.indexEntry(entry);
     this.entries = new Set([...this.entries].sort(compareSequence));
     for (const entry of newEntries) this.events.emit('change', entry.change.payload);
+    return true;
   }
 
   private parseEntry(key: string, text: string): OutboxEntry | null {

@@ -16,7 +16,7 @@ import { UndoHistory } from './undoHistory';
 type Options = Omit<SyncClientOptions, 'storage'> & {
   storage: DeviceStorage;
   outbox: Outbox;
-  outboxLoaded: Promise<void>;
+  outboxLoaded: Promise<unknown>;
   sender: OutboxSender;
 };
 
@@ -92,6 +92,7 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
       isHydrated,
       catchUpProgress: watcher.catchUp.getProgress(),
       strokes: picture.getStrokes(),
+      hasUnsentChanges: outbox.hasRoomEntries(copy.code),
       canUndo: editableRoom !== null && history.canUndo(editableRoom),
       canRedo: editableRoom !== null && history.canRedo(),
       isPartnerOnline: watcher.presence.isOnline,

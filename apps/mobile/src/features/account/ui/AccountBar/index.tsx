@@ -1,7 +1,7 @@
 import { View } from 'dripsy';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { useSyncState } from '#shared/model';
+import { useAccount } from '#shared/model';
 import { Bar, CompactText, ConfirmSheet, IconButton } from '#shared/ui';
 import { useProfile } from '../../api/useProfile';
 import { useSignOut } from '../../api/useSignOut';
@@ -9,8 +9,15 @@ import { useSignOut } from '../../api/useSignOut';
 export function AccountBar() {
   const profile = useProfile();
   const signOut = useSignOut();
-  const hasUnsentChanges = useSyncState((state) => state.pendingCount > 0);
+  const { sync } = useAccount();
   const [isConfirming, setIsConfirming] = useState(false);
+
+  async function requestSignOut(): Promise<void> {
+    // Another browser tab may have added changes.
+    const isOutboxEmpty = (await sync.reloadOutbox()) && sync.state.getState().pendingCount === 0;
+    if (isOutboxEmpty) signOut.mutate();
+    else setIsConfirming(true);
+  }
 
   return (
     <Bar edge="top">
@@ -23,7 +30,7 @@ export function AccountBar() {
           label="Sign out"
           icon="logout"
           isDisabled={signOut.isPending}
-          onPress={() => (hasUnsentChanges ? setIsConfirming(true) : signOut.mutate())}
+          onPress={() => void requestSignOut()}
         />
       </View>
       {isConfirming && (

@@ -1,7 +1,7 @@
 import { FORMER_ARTIST_NAME, HOST_ZONE } from '@halfsies/shared';
 import { Text } from 'dripsy';
 import { navigateHome } from '#shared/lib';
-import { useAccount, useOpenRoom, useSyncState } from '#shared/model';
+import { useAccount, useOpenRoom, useRoomSessionState } from '#shared/model';
 import { Button, RequestFailure, Sheet } from '#shared/ui';
 import { useMemberRemoval } from '../../api/useMemberRemoval';
 import { deleteLocalRoom } from '../../model/recentRooms';
@@ -10,9 +10,10 @@ type Props = { onClose: () => void };
 
 export function LeaveSheet({ onClose }: Props) {
   const account = useAccount();
-  const { code, zone } = useOpenRoom().room;
+  const { session, room } = useOpenRoom();
+  const { code, zone } = room;
   // The server refuses strokes from a seat that has been given up.
-  const hasUnsentChanges = useSyncState((state) => state.pendingCount > 0);
+  const hasUnsentChanges = useRoomSessionState((state) => state.hasUnsentChanges);
   const removal = useMemberRemoval(code, zone, async () => {
     navigateHome();
     await deleteLocalRoom(account, code);
@@ -24,6 +25,12 @@ export function LeaveSheet({ onClose }: Props) {
     navigateHome();
   }
 
+  async function leaveForGood(): Promise<void> {
+    // Another browser tab may have added changes.
+    await account.sync.reloadOutbox();
+    if (!session.state.getState().hasUnsentChanges) removal.mutate();
+  }
+
   return (
     <Sheet title="Heading out?" onClose={onClose}>
       <Text variant="small">Keep your seat and come back any time from Recent rooms.</Text>
@@ -33,13 +40,13 @@ export function LeaveSheet({ onClose }: Props) {
           ? 'You can leave for good once your last strokes have been sent.'
           : `If you leave for good, your strokes stay as “${FORMER_ARTIST_NAME}” and ${consequence}.`}
       </Text>
-      <RequestFailure error={removal.error} onRetry={removal.mutate} />
+      <RequestFailure error={removal.error} onRetry={() => void leaveForGood()} />
       <Button
         label="Leave for good"
         tone="danger"
         isBusy={removal.isPending}
         isDisabled={hasUnsentChanges}
-        onPress={removal.mutate}
+        onPress={() => void leaveForGood()}
       />
     </Sheet>
   );
