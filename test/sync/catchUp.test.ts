@@ -93,6 +93,53 @@ test('the progress rises page by page and ends as null', async () => {
   expect(guest.session.state.getState().catchUpProgress).toBeNull();
 });
 
+test('the load status is loading from the new connection until the copy has caught up', async () => {
+  const { guest, missedId } = await loseBroadcasts();
+  await guest.setOnline(false);
+  const incompleteStatuses = new Set<string>();
+  guest.session.state.subscribe(({ loadStatus }) => {
+    if (!getVisibleIds(guest.session).includes(missedId)) incompleteStatuses.add(loadStatus);
+  });
+
+  guest.connection.setStatus('connected');
+  expect(guest.session.state.getState().loadStatus).toBe('loading');
+  await flushMicrotasks();
+
+  expect([...incompleteStatuses]).toEqual(['loading']);
+  expect(guest.session.state.getState().loadStatus).toBe('complete');
+});
+
+test('the load status is retrying while requests fail', async () => {
+  const { guest } = await loseBroadcasts();
+  guest.fetchStrokePage.mockRejectedValueOnce(new Error('503'));
+
+  guest.client.resync();
+  await flushMicrotasks();
+  expect(guest.session.state.getState().loadStatus).toBe('retrying');
+
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(guest.session.state.getState().loadStatus).toBe('complete');
+});
+
+test('the load status is incomplete after a disconnect during a catch-up', async () => {
+  const { guest } = await loseBroadcasts();
+  guest.fetchStrokePage.mockReturnValue(new Promise(() => {}));
+  guest.client.resync();
+  await flushMicrotasks();
+
+  await guest.setOnline(false);
+
+  expect(guest.session.state.getState().loadStatus).toBe('incomplete');
+});
+
+test('the load status is complete offline if no change is known to be missing', async () => {
+  const { guest } = await startMemoryRoom();
+
+  await guest.setOnline(false);
+
+  expect(guest.session.state.getState().loadStatus).toBe('complete');
+});
+
 test('after a restart only the revs above the stored cursor are fetched', async () => {
   const { server, host, guest } = await startMemoryRoom();
   drawStrokes(host.session, 5);

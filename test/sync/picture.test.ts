@@ -108,7 +108,7 @@ test('loadStrokes fetches a room that is not open', async () => {
   const ids = drawStrokes(host.session, 250);
   await flushMicrotasks();
 
-  const strokes = await guest.client.loadStrokes(server.code);
+  const { strokes } = await guest.client.loadStrokes(server.code);
 
   expect(strokes.left.map(({ id }) => id)).toEqual(ids);
 });
@@ -121,9 +121,19 @@ test('loadStrokes returns stored and unsent strokes while offline', async () => 
   const unsentId = drawStroke(host.session);
   host.session.close();
 
-  const strokes = await host.client.loadStrokes(server.code);
+  const { strokes } = await host.client.loadStrokes(server.code);
 
   expect(strokes.left.map(({ id }) => id)).toEqual([storedId, unsentId]);
+});
+
+test('loadStrokes reports the rev that it reached before a request failed', async () => {
+  const { server, host, guest } = await startMemoryRoom();
+  guest.session.close();
+  drawStrokes(host.session, 150);
+  await flushMicrotasks();
+  guest.fetchStrokePage.mockResolvedValueOnce(server.getStrokePage('right', 0)).mockRejectedValue(new Error('503'));
+
+  expect(await guest.client.loadStrokes(server.code)).toMatchObject({ rev: 100 });
 });
 
 test('the first open of a room reuses the strokes that loadStrokes fetched', async () => {

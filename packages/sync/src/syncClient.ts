@@ -10,7 +10,7 @@ import { Picture } from './picture/picture';
 import { createRoomSession, type OpenRoomSession } from './session/roomSession';
 import { DeviceStorage } from './storage/deviceStorage';
 import type { Change } from './storage/formats';
-import type { StrokesByZone, SyncClient, SyncClientOptions, SyncState } from './types';
+import type { LoadedStrokes, SyncClient, SyncClientOptions, SyncState } from './types';
 
 /** A phone that wakes may report a dead socket as connected; `resync` replaces one that is silent for this long. */
 const PROBE_TIMEOUT_MS = 3_000;
@@ -70,13 +70,13 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     }
   }
 
-  async function loadStrokes(copy: RoomCopy): Promise<StrokesByZone> {
+  async function loadStrokes(copy: RoomCopy): Promise<LoadedStrokes> {
     let shouldFetch = connection.getStatus() !== 'disconnected';
     while (shouldFetch) shouldFetch = (await fetchNextPage(copy, fetchStrokePage)) && copy.isBehind;
     await outboxLoaded;
     const picture = new Picture(copy, outbox);
     picture.updateAllStrokes();
-    return picture.getStrokes();
+    return { strokes: picture.getStrokes(), rev: copy.cursor };
   }
 
   async function deleteRoom(copy: RoomCopy): Promise<void> {

@@ -31,7 +31,7 @@ export interface SyncClient {
   /** Starts watching a room, and closes the previous session. It never takes a seat. */
   openRoom(code: string): RoomSession;
   /** Brings a room's copy up to date if the server is reachable, without watching it, and returns its visible strokes. */
-  loadStrokes(code: string): Promise<StrokesByZone>;
+  loadStrokes(code: string): Promise<LoadedStrokes>;
   /** Deletes a room's copy, outbox entries and redo stack. */
   deleteRoom(code: string): Promise<void>;
   /** Reads the entries that other browser tabs have added to the outbox. Resolves to false if the read fails. */
@@ -57,6 +57,17 @@ export type LiveStroke = Readonly<{
   isStalled: boolean;
 }>;
 
+/**
+ * - `loading`: the disk read, the join or a catch-up is in progress.
+ * - `retrying`: the copy is behind, and the last request for a page failed.
+ * - `incomplete`: the copy is behind, and the server is unreachable.
+ * - `complete`: no change is known to be missing.
+ */
+export type LoadStatus = 'loading' | 'retrying' | 'incomplete' | 'complete';
+
+/** `strokes` include the server's changes up to `rev`, which is below the room's if a request failed. */
+export type LoadedStrokes = { strokes: StrokesByZone; rev: number };
+
 export type RoomSessionState = {
   /** Null until the disk or the server has supplied the room. */
   room: Room | null;
@@ -64,6 +75,7 @@ export type RoomSessionState = {
   error: ErrorBody | null;
   /** False until the copy on disk has been read. */
   isHydrated: boolean;
+  loadStatus: LoadStatus;
   /** The fraction of missed changes fetched so far, or null when no catch-up is running. */
   catchUpProgress: number | null;
   strokes: StrokesByZone;

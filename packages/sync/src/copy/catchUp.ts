@@ -32,7 +32,12 @@ export class CatchUp {
   constructor(
     private readonly copy: RoomCopy,
     private readonly fetchStrokePage: FetchStrokePage,
+    private readonly onRequestSettled: () => void,
   ) {}
+
+  get isRetrying(): boolean {
+    return this.failureCount > 0;
+  }
 
   /** Returns the fraction of the missed revs that have been fetched, or null if no catch-up is running. */
   getProgress(): number | null {
@@ -53,6 +58,7 @@ export class CatchUp {
     if (!this.copy.isBehind) this.pageLimit = MAX_STROKES_PER_PAGE;
     if (!this.isEnabled || !this.copy.room || !this.copy.isBehind) {
       this.startRev = null;
+      this.failureCount = 0;
       return;
     }
 
@@ -68,5 +74,6 @@ export class CatchUp {
       this.pageLimit = REDUCED_PAGE_LIMIT;
       if (this.isEnabled) this.retryTimer.start(getRetryDelay(this.failureCount++), () => void this.fetchIfBehind());
     }
+    if (this.isEnabled) this.onRequestSettled();
   }
 }

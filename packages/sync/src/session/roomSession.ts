@@ -90,6 +90,7 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
       room,
       error: watcher.error,
       isHydrated,
+      loadStatus: isHydrated ? watcher.getLoadStatus() : 'loading',
       catchUpProgress: watcher.catchUp.getProgress(),
       strokes: picture.getStrokes(),
       hasUnsentChanges: outbox.hasRoomEntries(copy.code),

@@ -10,6 +10,7 @@ import { CatchUp } from '../copy/catchUp';
 import type { RoomCopy } from '../copy/roomCopy';
 import type { RemoteStrokes } from '../live/remoteStrokes';
 import type { FetchStrokePage, RealtimeConnection, Unsubscribe } from '../ports';
+import type { LoadStatus } from '../types';
 import { PartnerPresence } from './partnerPresence';
 
 type Options = {
@@ -19,7 +20,7 @@ type Options = {
   remoteStrokes: RemoteStrokes;
   /** The room was joined on a new transport. */
   onJoin: () => void;
-  /** The error, the partner's presence or the catch-up's progress changed. */
+  /** The error, the partner's presence or the load status changed. */
   onChange: () => void;
 };
 
@@ -33,17 +34,31 @@ export class RoomWatcher {
 
   constructor(private readonly options: Options) {
     this.presence = new PartnerPresence(() => this.publishPresence());
-    this.catchUp = new CatchUp(options.copy, options.fetchStrokePage);
+    this.catchUp = new CatchUp(options.copy, options.fetchStrokePage, options.onChange);
   }
 
   private get isStarted(): boolean {
     return this.subscriptions.length > 0;
   }
 
+  getLoadStatus(): LoadStatus {
+    const { connection, copy } = this.options;
+    if (!this.isJoined) {
+      const isJoining = !this.error && ['connecting', 'connected'].includes(connection.getStatus());
+      if (isJoining) return 'loading';
+      return copy.isBehind ? 'incomplete' : 'complete';
+    }
+    if (!copy.isBehind) return 'complete';
+    return this.catchUp.isRetrying ? 'retrying' : 'loading';
+  }
+
   start(): void {
     const { connection, copy, remoteStrokes } = this.options;
     this.subscriptions = [
-      connection.onStatusChange((status) => (status === 'connected' ? void this.joinRoom() : this.markNotJoined())),
+      connection.onStatusChange((status) => {
+        this.markNotJoined();
+        if (status === 'connected') void this.joinRoom();
+      }),
       copy.events.on('change', () => this.reconcileWithCopy()),
       this.subscribe('room:update', (room) => this.applyRoom(room)),
       this.subscribe('room:removed', ({ reason }) => this.setError({ code: reason, message: ERROR_MESSAGES[reason] })),

@@ -12,20 +12,28 @@ const THUMBNAIL_SCALE = 0.15;
 // One room's strokes in memory at a time.
 const runExclusively = pLimit(1);
 
-async function renderThumbnail({ sync, storage }: Account, code: string, revision: string, signal: AbortSignal) {
+/** Strokes drawn offline change the time of the last visit, but not yet the rev. */
+function formatRevision({ rev, lastActiveAt }: RecentRoom): string {
+  return `${rev}/${lastActiveAt}`;
+}
+
+async function renderThumbnail({ sync, storage }: Account, room: RecentRoom, signal: AbortSignal) {
+  const { code } = room;
   await yieldToEventLoop(signal);
-  const [{ Skia }, strokes] = await Promise.all([queryClient.query(skiaQuery), sync.loadStrokes(code)]);
+  const [{ Skia }, { strokes, rev }] = await Promise.all([queryClient.query(skiaQuery), sync.loadStrokes(code)]);
   const uri = await renderPreviewUri(Skia, { code, strokes }, THUMBNAIL_SCALE, { signal });
   await yieldToEventLoop(signal);
+  // A copy that could not catch up gets its own, lower rev, so that the picture is drawn again later.
+  const revision = formatRevision({ ...room, rev: Math.min(rev, room.rev) });
   await writeThumbnail(storage, code, { version: 1, revision, uri });
 }
 
 /** Returns the stored picture of a room as a data URI, and draws it again if the room has changed since. */
-export function useThumbnail({ code, rev, lastActiveAt }: RecentRoom): string | undefined {
+export function useThumbnail(room: RecentRoom): string | undefined {
+  const { code } = room;
   const account = useAccount();
   const isFocused = useIsFocused();
-  // Strokes drawn offline change the time of the last visit, but not yet the rev.
-  const revision = `${rev}/${lastActiveAt}`;
+  const revision = formatRevision(room);
 
   const stored = useQuery({
     queryKey: ['account', 'thumbnail', code],
@@ -35,7 +43,7 @@ export function useThumbnail({ code, rev, lastActiveAt }: RecentRoom): string | 
     // Leaving Home changes the key, which aborts the render.
     queryKey: ['account', 'thumbnail-render', code, revision, isFocused],
     queryFn: async ({ signal }) => {
-      await runExclusively(() => renderThumbnail(account, code, revision, signal));
+      await runExclusively(() => renderThumbnail(account, room, signal));
       await stored.refetch();
       return null;
     },

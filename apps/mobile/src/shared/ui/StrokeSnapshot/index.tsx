@@ -1,6 +1,8 @@
 import type { ZoneStrokes } from '@halfsies/ink';
 import { useState, type ReactNode } from 'react';
 import { useRoomSessionState } from '#shared/model';
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
 import { ProgressBar } from '../ProgressBar';
 
 type Props = { children: (strokes: ZoneStrokes) => ReactNode };
@@ -8,10 +10,19 @@ type Props = { children: (strokes: ZoneStrokes) => ReactNode };
 /** Waits until the room has loaded, then holds its finished strokes still while the partner draws on. */
 export function StrokeSnapshot({ children }: Props) {
   const [snapshot, setSnapshot] = useState<ZoneStrokes | null>(null);
-  const loadProgress = useRoomSessionState((state) => (state.isHydrated ? state.catchUpProgress : 0));
+  const loadStatus = useRoomSessionState((state) => state.loadStatus);
+  const catchUpProgress = useRoomSessionState((state) => state.catchUpProgress);
   const strokes = useRoomSessionState((state) => snapshot ?? state.strokes);
 
   if (snapshot) return children(snapshot);
-  if (loadProgress === null) setSnapshot(strokes);
-  return <ProgressBar label="Loading the picture" fraction={loadProgress ?? 1} />;
+  if (loadStatus === 'retrying' || loadStatus === 'incomplete') {
+    return (
+      <>
+        <ErrorText message="Some strokes couldn’t be loaded yet – still trying" />
+        <Button label="Continue without them" tone="neutral" onPress={() => setSnapshot(strokes)} />
+      </>
+    );
+  }
+  if (loadStatus === 'complete') setSnapshot(strokes);
+  return <ProgressBar label="Loading the picture" fraction={catchUpProgress ?? 0} />;
 }

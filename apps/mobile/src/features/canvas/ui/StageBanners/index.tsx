@@ -13,13 +13,17 @@ const PROGRESS_DELAY_MS = 250;
 export function StageBanners({ paintProgress }: Props) {
   const isClosed = useOpenRoom().room.status === 'closed';
   const catchUpProgress = useRoomSessionState((state) => state.catchUpProgress);
+  const isRetrying = useRoomSessionState((state) => state.loadStatus === 'retrying');
   const isLoading = useIsSustained(catchUpProgress !== null || paintProgress < 1, PROGRESS_DELAY_MS);
 
   return (
     <View sx={{ justifyContent: 'flex-end', pointerEvents: 'none' }} style={StyleSheet.absoluteFill}>
       {isLoading && (
         <View sx={{ backgroundColor: 'raised', padding: 'sm' }}>
-          <ProgressBar label="Painting the picture" fraction={(catchUpProgress ?? 1) * paintProgress} />
+          <ProgressBar
+            label={isRetrying ? 'Loading failed – trying again' : 'Painting the picture'}
+            fraction={(catchUpProgress ?? 1) * paintProgress}
+          />
         </View>
       )}
       {!isClosed && <SyncBanner />}
