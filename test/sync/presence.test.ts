@@ -70,3 +70,25 @@ test("the account's other device does not count as the partner", async () => {
 
   expect(isPartnerOnline(host)).toBe(false);
 });
+
+test("the device's own reconnect never reports the partner as known to be offline", async () => {
+  const { host } = await startMemoryRoom();
+  const knownValues = new Set<boolean>();
+  host.session.state.subscribe((state) => state.isPresenceKnown && knownValues.add(state.isPartnerOnline));
+
+  await host.setOnline(false);
+  await host.setOnline(true);
+
+  expect([...knownValues]).toEqual([true]);
+});
+
+test('a free seat is known to be offline', async () => {
+  const { server, host } = await startMemoryRoom();
+  await host.setOnline(false);
+  const room = server.getRoom('left');
+  vi.spyOn(server, 'getRoom').mockReturnValue({ ...room, members: room.members.slice(0, 1) });
+
+  await host.setOnline(true);
+
+  expect(host.session.state.getState()).toMatchObject({ isPresenceKnown: true, isPartnerOnline: false });
+});

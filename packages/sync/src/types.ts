@@ -83,6 +83,8 @@ export type RoomSessionState = {
   hasUnsentChanges: boolean;
   canUndo: boolean;
   canRedo: boolean;
+  /** False while this device has not joined the room; `isPartnerOnline` is then false too. */
+  isPresenceKnown: boolean;
   isPartnerOnline: boolean;
   /** The brush of the partner's live stroke, unless it has stalled. */
   partnerBrush: Brush | null;

@@ -96,6 +96,7 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
       hasUnsentChanges: outbox.hasRoomEntries(copy.code),
       canUndo: editableRoom !== null && history.canUndo(editableRoom),
       canRedo: editableRoom !== null && history.canRedo(),
+      isPresenceKnown: watcher.presence.isKnown,
       isPartnerOnline: watcher.presence.isOnline,
       partnerBrush: watcher.isJoined && partnerStroke ? partnerStroke.content.brush : null,
     };

@@ -125,7 +125,7 @@ export class RoomWatcher {
   private markNotJoined(): void {
     this.isJoined = false;
     this.catchUp.setEnabled(false);
-    this.presence.applyPresence(null);
+    this.presence.markUnknown();
   }
 
   /** Filters out the broadcasts of the previously watched room that were already in transit. */
