@@ -74,16 +74,6 @@ describe.skipIf(!(await checkRedisReachable()))('two servers with Redis', { time
     expect(await lateDevice.waitForBroadcast('stroke:start')).toEqual(draft);
   });
 
-  it('discards a live stroke that its author cancels through the other server', async () => {
-    const { servers, host } = await startCluster();
-    const draft = await host.startStroke();
-    await (await connectDevice(createTestUser(servers[1].url, host))).sendEvent('stroke:cancel', draft);
-    await host.waitForBroadcast('stroke:cancel');
-    await host.sendEvent('room:leave', {});
-    const laterStroke = await host.storeStroke();
-    expect(await host.fetchStrokeIds()).toEqual([laterStroke.id]);
-  });
-
   it('shares presence', async () => {
     const { host, guest } = await startCluster();
     await guest.sendEvent('room:leave', {});
@@ -104,6 +94,16 @@ describe.skipIf(!(await checkRedisReachable()))('two servers with Redis', { time
       if (redisState === 'cut') redisProxy.cut();
       expect((await createTestUser(servers[0].url, guest).request('POST', '/auth/sign-out')).status).toBe(204);
       await guest.waitForDisconnect();
+    });
+
+    it('stores no part of a live stroke that its author cancels through the other server', async () => {
+      const { servers, redisProxy, host } = await startCluster();
+      if (redisState === 'cut') redisProxy.cut();
+      const draft = await host.startStroke();
+      await (await connectDevice(createTestUser(servers[1].url, host))).sendEvent('stroke:cancel', draft);
+      await host.sendEvent('room:leave', {});
+      const laterStroke = await host.storeStroke();
+      expect(await host.fetchStrokeIds()).toEqual([laterStroke.id]);
     });
 
     it('evicts a guest who is removed on the other server', async () => {

@@ -3,6 +3,7 @@ import { clampPointsToZone, ZONE_RECTS, type Draft, type Room, type StrokeConten
 import { openDatabase, runTransaction, type Queryable } from '../../apps/server/src/db/database';
 import { createLogger } from '../../apps/server/src/lib/logger';
 import { getMemberIds } from '../../apps/server/src/services/seats';
+import { Cancellations } from '../../apps/server/src/services/strokes/cancellations';
 import { loadLockedRooms, saveLockedRooms } from '../../apps/server/src/services/strokes/repository';
 import { applyStrokeChange } from '../../apps/server/src/services/strokes/rules';
 
@@ -36,7 +37,7 @@ async function storeBatch(tx: Queryable, code: string, contents: readonly Stroke
   for (const draft of drafts) {
     const authorId = memberIds[draft.zone];
     if (authorId === undefined) throw new Error(`The ${draft.zone} zone has no member`);
-    applyStrokeChange(rooms.get(code), authorId, { ...draft, type: 'draft', isPartial: false });
+    applyStrokeChange(rooms.get(code), authorId, { ...draft, type: 'draft', isPartial: false }, new Cancellations());
   }
   await saveLockedRooms(tx, rooms.values());
 }

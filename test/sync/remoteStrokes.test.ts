@@ -67,6 +67,25 @@ test('a stroke that was cancelled during an outage is removed after the reconnec
   expect(getLiveIds(guest.session)).toEqual([]);
 });
 
+test('a stroke whose cancel was lost is removed soon after it stalls', async () => {
+  const { guest, writer } = await startLiveStroke();
+  vi.spyOn(guest.connection, 'deliverBroadcast').mockReturnValueOnce();
+  writer.cancel();
+
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(getLiveIds(guest.session)).toHaveLength(1);
+  await vi.advanceTimersByTimeAsync(1_000);
+  expect(getLiveIds(guest.session)).toEqual([]);
+});
+
+test('a stroke whose finger rests stays displayed as done', async () => {
+  const { guest, content } = await startLiveStroke();
+
+  await vi.advanceTimersByTimeAsync(35_000);
+
+  expect(guest.session.getLiveStrokes()).toMatchObject([{ isStalled: true, content }]);
+});
+
 test('a stroke that the server never stored is removed once its author is offline', async () => {
   const { guest, id } = await startLiveStroke();
   const presence = { zone: 'left', online: false, lastSeen: new Date().toISOString(), graceMs: 5_000 };

@@ -9,6 +9,11 @@ CREATE TABLE "bans" (
 	CONSTRAINT "bans_user_id_room_code_pk" PRIMARY KEY("user_id","room_code")
 );
 --> statement-breakpoint
+CREATE TABLE "cancellations" (
+	"seat_id" uuid PRIMARY KEY NOT NULL,
+	"stroke_ids" uuid[] NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "presences" (
 	"seat_id" uuid NOT NULL,
 	"socket_id" text NOT NULL,
@@ -90,6 +95,7 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 ALTER TABLE "bans" ADD CONSTRAINT "bans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bans" ADD CONSTRAINT "bans_room_code_rooms_code_fk" FOREIGN KEY ("room_code") REFERENCES "public"."rooms"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cancellations" ADD CONSTRAINT "cancellations_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presences" ADD CONSTRAINT "presences_seat_id_seats_id_fk" FOREIGN KEY ("seat_id") REFERENCES "public"."seats"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_colors" ADD CONSTRAINT "saved_colors_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seats" ADD CONSTRAINT "seats_room_code_rooms_code_fk" FOREIGN KEY ("room_code") REFERENCES "public"."rooms"("code") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

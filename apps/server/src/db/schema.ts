@@ -130,6 +130,15 @@ export const presences = pg.pgTable(
   (table) => [pg.primaryKey({ columns: [table.seatId, table.socketId] })],
 );
 
+/** The ids of the strokes that a seat cancelled most recently, oldest first. */
+export const cancellations = pg.pgTable('cancellations', {
+  seatId: pg
+    .uuid('seat_id')
+    .primaryKey()
+    .references(() => seats.id),
+  strokeIds: pg.uuid('stroke_ids').array().notNull(),
+});
+
 export const strokes = pg.pgTable(
   'strokes',
   {

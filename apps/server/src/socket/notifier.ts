@@ -1,4 +1,3 @@
-import type { StrokeReference } from '@halfsies/shared';
 import type { Logger } from '../lib/logger';
 import type { LiveStrokeRelay } from './liveStrokes';
 import type { Reconciler } from './reconciler';
@@ -37,7 +36,6 @@ export function createNotifier({ cluster, logger, registry, reconciler, relay }:
   cluster?.on('rooms:changed', (codes) => void reconcileRooms(codes));
   cluster?.on('sessions:deleted', (userId) => void reconcileUser(userId));
   cluster?.on('live:replay', (code, socketId) => relay.replayStrokes(code, socketId));
-  cluster?.on('live:discard', (userId, stroke) => relay.discardStroke(userId, stroke));
 
   return {
     /** Call after a change to the rooms' members, names, status or presence. */
@@ -61,10 +59,6 @@ export function createNotifier({ cluster, logger, registry, reconciler, relay }:
     requestLiveStrokes(code: string, socketId: string): void {
       relay.replayStrokes(code, socketId);
       cluster?.serverSideEmit('live:replay', code, socketId);
-    },
-
-    discardRemoteLiveStroke(userId: string, { code, id }: StrokeReference): void {
-      cluster?.serverSideEmit('live:discard', userId, { code, id });
     },
   };
 }

@@ -33,12 +33,10 @@ async function settleLiveStroke(
   connection: Connection,
   change: StrokeChange,
 ): Promise<StrokeRecord | null> {
-  const { relay, notifier } = context;
+  const { relay } = context;
   const { userId } = connection.session;
   relay.assertNotDrawnByOtherUser(userId, change);
   const wasLive = relay.discardStroke(userId, change);
-  // Otherwise a half-open socket on another process would store a part of the cancelled stroke when it times out.
-  if (!wasLive && change.type === 'cancel') notifier.discardRemoteLiveStroke(userId, change);
   try {
     return await storeChange(context, connection, change);
   } catch (error) {
@@ -65,19 +63,21 @@ export async function changeStrokeStatus(context: SocketContext, connection: Con
   return { rev: requireStroke(stroke).rev };
 }
 
+/** If the part is not stored, the other devices are told to drop their live copy. */
+async function storePart(context: SocketContext, connection: Connection, draft: Draft): Promise<void> {
+  const stroke = await storeChange(context, connection, { type: 'draft', isPartial: true, ...draft }).catch(
+    (error: unknown) => context.logger.warn({ err: error }, 'Failed to store a partial stroke'),
+  );
+  if (!stroke) context.relay.broadcastCancel(connection, draft);
+}
+
 /** Stores what has arrived of the connection's live strokes, or drops them if the connection was aborted. */
 export function releaseLiveStrokes(context: SocketContext, connection: Connection): void {
-  const { relay, logger } = context;
+  const { relay } = context;
   const seat = connection.watch?.seat.id;
   for (const draft of relay.takeStrokes(connection)) {
     // After an abort, a stored part would overtake the earlier changes that the device is about to resend.
-    if (connection.isAborted) {
-      relay.broadcastCancel(connection, draft);
-      continue;
-    }
-    storeChange(context, connection, { type: 'draft', isPartial: true, ...draft, seat }).catch((error: unknown) => {
-      relay.broadcastCancel(connection, draft);
-      logger.warn({ err: error }, 'Failed to store a partial stroke');
-    });
+    if (connection.isAborted) relay.broadcastCancel(connection, draft);
+    else void storePart(context, connection, { ...draft, seat });
   }
 }

@@ -1,4 +1,4 @@
-import type { BroadcastEventMap, DeviceEventMap, StrokeReference } from '@halfsies/shared';
+import type { BroadcastEventMap, DeviceEventMap } from '@halfsies/shared';
 import type { Server, Socket } from 'socket.io';
 import type { Session } from '../auth/sessions';
 
@@ -8,7 +8,6 @@ type ClusterEventMap = {
   'sessions:deleted': (userId: string) => void;
   'instance:connected': (instanceKey: string) => void;
   'live:replay': (code: string, socketId: string) => void;
-  'live:discard': (userId: string, stroke: StrokeReference) => void;
 };
 
 /** `instanceKey` identifies one running app, which has at most one socket. */

@@ -19,6 +19,8 @@ type Options = {
   /** A stroke started, stalled, resumed or was removed. */
   onStrokeChange: (strokeId: string) => void;
   onPointsChange: () => void;
+  /** A stroke received nothing for `STROKE_STALL_TIMEOUT_MS`, so its end or cancel may have been lost. */
+  onStall: () => void;
 };
 
 type RemoteStroke = {
@@ -45,6 +47,8 @@ export class RemoteStrokes {
     if (this.options.isLocal(content.id)) return;
     const remote = { stroke: new GrowingStroke(content), storedRev, timer: new Timer(), isStale: false };
     remote.stroke.appendBatch(content.points);
+    const previous = this.remoteStrokes.get(content.id)?.stroke;
+    if (previous?.pointCount === remote.stroke.pointCount) remote.stroke.isStalled = previous.isStalled;
     this.deleteStroke(content.id);
     this.remoteStrokes.set(content.id, remote);
     this.restartStallTimer(remote);
@@ -120,6 +124,7 @@ export class RemoteStrokes {
     timer.start(STROKE_STALL_TIMEOUT_MS, () => {
       stroke.isStalled = true;
       this.options.onStrokeChange(stroke.content.id);
+      this.options.onStall();
     });
   }
 }

@@ -41,10 +41,11 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
     isLocal: (strokeId) => localStrokeIds.has(strokeId) || outbox.getStrokeEntries(strokeId).length > 0,
     onStrokeChange: (strokeId) => publishChanges([strokeId]),
     onPointsChange: () => liveEvents.emit('change'),
+    onStall: () => void watcher.joinRoom(),
   });
   const picture = new Picture(copy, outbox, (strokeId) => liveStrokes.some(({ content }) => content.id === strokeId));
   const history = new UndoHistory(copy.code, picture, outbox, options.storage);
-  const watcher = new RoomWatcher({
+  const watcher: RoomWatcher = new RoomWatcher({
     ...options,
     copy,
     remoteStrokes,

@@ -1,6 +1,7 @@
 import { findValidTokenHashes, type Session } from '../../auth/sessions';
 import { runTransaction, type Database } from '../../db/database';
 import { RequestError } from '../../lib/errors';
+import { loadCancellations } from './cancellations';
 import { loadLockedRooms, saveLockedRooms } from './repository';
 import { applyStrokeChange } from './rules';
 import type { ChangeResult, StrokeChange } from './types';
@@ -17,19 +18,21 @@ export function commitChanges<Request extends ChangeRequest>(
 
   return runTransaction(db, async (tx) => {
     const rooms = await loadLockedRooms(tx, changes);
+    const cancellations = await loadCancellations(tx, changes);
     const validTokenHashes = await findValidTokenHashes(tx, sessions);
     const outcomes = new Map<Request, ChangeResult | RequestError>();
     for (const request of requests) {
       const { session, change } = request;
       try {
         if (!validTokenHashes.has(session.tokenHash)) throw new RequestError('unauthorized');
-        outcomes.set(request, applyStrokeChange(rooms.get(change.code), session.userId, change));
+        outcomes.set(request, applyStrokeChange(rooms.get(change.code), session.userId, change, cancellations));
       } catch (error) {
         if (!(error instanceof RequestError)) throw error;
         outcomes.set(request, error);
       }
     }
     await saveLockedRooms(tx, rooms.values());
+    await cancellations.saveChanges(tx);
     return outcomes;
   });
 }

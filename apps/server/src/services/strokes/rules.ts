@@ -1,6 +1,7 @@
 import { countPoints, MAX_POINTS_PER_ZONE, MAX_STROKES_PER_ZONE, type Draft, type Zone } from '@halfsies/shared';
 import { RequestError } from '../../lib/errors';
 import type { Seat } from '../seats';
+import type { Cancellations } from './cancellations';
 import type { ChangeResult, LockedRoom, SeatRecord, StrokeChange, StrokeRecord } from './types';
 
 function sumCounts(seats: SeatRecord[], column: 'strokeCount' | 'pointCount'): number {
@@ -74,7 +75,12 @@ function applyStatus(room: LockedRoom, stored: StrokeRecord, status: StrokeRecor
 }
 
 /** Applies `change` to the working copy `room`. A refusal throws a `RequestError` and leaves `room` unmodified. */
-export function applyStrokeChange(room: LockedRoom | undefined, userId: string, change: StrokeChange): ChangeResult {
+export function applyStrokeChange(
+  room: LockedRoom | undefined,
+  userId: string,
+  change: StrokeChange,
+  cancellations: Cancellations,
+): ChangeResult {
   const seat = room?.seats.find((candidate) => candidate.userId === userId);
   if (!room || !seat) throw new RequestError('not_a_member');
   const stored = room.strokes.get(change.id);
@@ -82,11 +88,13 @@ export function applyStrokeChange(room: LockedRoom | undefined, userId: string, 
 
   switch (change.type) {
     case 'draft':
+      if (change.isPartial && cancellations.hasStroke(seat.id, change.id)) return { stroke: null, isChanged: false };
       return applyDraft(room, seat, change, change.isPartial);
     case 'status':
       if (!stored) throw new RequestError('stroke_not_found');
       return applyStatus(room, stored, change.status);
     case 'cancel':
+      cancellations.addStroke(seat.id, change.id);
       return stored?.isPartial ? applyStatus(room, stored, 'undone') : { stroke: stored ?? null, isChanged: false };
   }
 }

@@ -28,7 +28,7 @@ export type LockedRoom = {
 };
 
 export type ChangeResult = {
-  /** The stroke after the change. Null after cancelling a stroke that was never stored. */
+  /** The stroke after the change. Null for a cancel with nothing stored, and for a part of a cancelled stroke. */
   stroke: StrokeRecord | null;
   /** False for a repeat, which leaves the room's rev as it is. */
   isChanged: boolean;
