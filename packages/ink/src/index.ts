@@ -1,5 +1,6 @@
 export type * from './types';
 export { getBrushOpacity } from './brushes';
+export { CLIP_INTERSECT } from './raster/skiaEnums';
 export { withPremultipliedSurfaces } from './raster/withPremultipliedSurfaces';
 export { createPictureRenderer } from './scene/createPictureRenderer';
 export { createScene } from './scene/createScene';

@@ -15,7 +15,7 @@ export type Mark = Readonly<{
   opacity?: number;
 }>;
 
-export type BrushSettings = Pick<StrokeContent, 'color' | 'size' | 'seed'>;
+type BrushSettings = Pick<StrokeContent, 'color' | 'size' | 'seed'>;
 type GetMarks = (chunk: Chunk, settings: BrushSettings) => Mark[];
 
 export type BrushDefinition = Readonly<{

@@ -1,36 +1,39 @@
 import { ZONES, type Zone } from '@halfsies/shared';
 import { cacheStorage } from './cacheStorage';
 
-// A layer cache only saves time, so a failed read or write is not an error: the strokes are painted instead.
+export type LayerCaches = ReturnType<typeof createLayerCaches>;
 
-function getCacheKey(code: string, zone: Zone): string {
-  return `${code}.${zone}`;
-}
+/** One account's baked layers. They only save time, so after a failed read or write the strokes are painted instead. */
+export function createLayerCaches(userId: string) {
+  // Keys are file names on phones, so the id is written in hex.
+  const scope = Array.from(userId, (character) => character.charCodeAt(0).toString(16)).join('');
+  const getKey = (code: string, zone: Zone) => `${scope}.${code}.${zone}`;
 
-export async function readLayerCaches(code: string): Promise<Map<Zone, Uint8Array>> {
-  const caches = new Map<Zone, Uint8Array>();
-  await Promise.allSettled(
-    ZONES.map(async (zone) => {
-      const bytes = await cacheStorage.readBytes(getCacheKey(code, zone));
-      if (bytes) caches.set(zone, bytes);
-    }),
-  );
-  return caches;
-}
+  async function readRoom(code: string): Promise<Map<Zone, Uint8Array>> {
+    const caches = new Map<Zone, Uint8Array>();
+    await Promise.allSettled(
+      ZONES.map(async (zone) => {
+        const bytes = await cacheStorage.readBytes(getKey(code, zone));
+        if (bytes) caches.set(zone, bytes);
+      }),
+    );
+    return caches;
+  }
 
-/** Also deletes the caches of all other rooms except `retainedCodes`. */
-export async function writeLayerCache(
-  code: string,
-  zone: Zone,
-  bytes: Uint8Array,
-  retainedCodes: string[],
-): Promise<void> {
-  await deleteLayerCaches((cachedCode) => cachedCode !== code && !retainedCodes.includes(cachedCode))
-    .then(() => cacheStorage.writeBytes(getCacheKey(code, zone), bytes))
-    .catch(() => undefined);
-}
+  async function deleteRooms(shouldDelete: (code: string) => boolean = () => true): Promise<void> {
+    const keys = (await cacheStorage.listKeys()).filter((key) => {
+      const [keyScope, code = ''] = key.split('.');
+      return keyScope === scope && shouldDelete(code);
+    });
+    await cacheStorage.deleteKeys(keys);
+  }
 
-export async function deleteLayerCaches(shouldDelete: (code: string) => boolean = () => true): Promise<void> {
-  const keys = await cacheStorage.listKeys();
-  await cacheStorage.deleteKeys(keys.filter((key) => shouldDelete(key.slice(0, key.indexOf('.')))));
+  /** Also deletes the caches of all other rooms except `retainedCodes`. */
+  async function writeZone(code: string, zone: Zone, bytes: Uint8Array, retainedCodes: string[]): Promise<void> {
+    await deleteRooms((cachedCode) => cachedCode !== code && !retainedCodes.includes(cachedCode))
+      .then(() => cacheStorage.writeBytes(getKey(code, zone), bytes))
+      .catch(() => undefined);
+  }
+
+  return { readRoom, writeZone, deleteRooms };
 }

@@ -5,12 +5,12 @@ import {
   type SkiaApi,
   type ZoneStrokes,
 } from '@halfsies/ink';
-import { readLayerCaches } from './layerCaches';
+import type { LayerCaches } from './layerCaches';
 
 /** Cancellation and progress (0 to 1) of a long job. */
 export type JobOptions = { signal: AbortSignal; onProgress?: (fraction: number) => void };
 
-export type RoomPicture = { code: string; strokes: ZoneStrokes };
+export type RoomPicture = { code: string; strokes: ZoneStrokes; layerCaches: LayerCaches };
 
 const SLICE_BUDGET_MS = 30;
 
@@ -30,12 +30,12 @@ export async function rasterizeInSlices(renderer: PictureRenderer, { signal, onP
 /** Draws the whole canvas from its strokes at `scale`, without blocking the screen. */
 export async function renderPicture(
   skia: SkiaApi,
-  { code, strokes }: RoomPicture,
+  { code, strokes, layerCaches }: RoomPicture,
   scale: number,
   options: JobOptions,
 ): Promise<Pixels> {
   // Shrinking a large room's cached layers is much faster than painting its strokes.
-  const caches = scale <= 1 ? await readLayerCaches(code) : undefined;
+  const caches = scale <= 1 ? await layerCaches.readRoom(code) : undefined;
   const renderer = createPictureRenderer(skia, scale, caches?.size ? 1 : scale);
   try {
     renderer.setStrokes(strokes, []);

@@ -5,7 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { queryClient, useRequest } from '#shared/api';
-import { createAccountStorage } from '#shared/lib';
+import { createAccountStorage, createLayerCaches } from '#shared/lib';
 import { discardSession, loadPreferences, showNotice, useServices, type Account } from '#shared/model';
 
 const ACCOUNT_QUERIES = { queryKey: ['account'] };
@@ -38,6 +38,7 @@ export function useAccountLifecycle(userId: string, token: string): Account | nu
 
   useEffect(() => {
     const storage = createAccountStorage(userId);
+    const layerCaches = createLayerCaches(userId);
     const sync = createSyncClient({
       storage,
       connection: createConnection(token),
@@ -56,7 +57,7 @@ export function useAccountLifecycle(userId: string, token: string): Account | nu
         }),
     });
     const stopWatching = watchConnectivity(sync, token);
-    void loadPreferences(userId).then(() => setAccount({ token, storage, sync }));
+    void loadPreferences(userId).then(() => setAccount({ token, storage, layerCaches, sync }));
 
     return () => {
       stopWatching();

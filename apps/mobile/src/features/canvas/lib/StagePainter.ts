@@ -1,14 +1,19 @@
-import { toStageRect, type Grid, type Scene, type SkiaApi, type Transform, type Viewport } from '@halfsies/ink';
+import {
+  CLIP_INTERSECT,
+  toStageRect,
+  type Grid,
+  type Scene,
+  type SkiaApi,
+  type Transform,
+  type Viewport,
+} from '@halfsies/ink';
 import { CANVAS_RECT, ZONE_RECTS, type Rect, type Zone } from '@halfsies/shared';
 import type { LiveStroke } from '@halfsies/sync';
-import type { ClipOp, SkCanvas, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import { PixelRatio } from 'react-native';
 import { colors } from '#shared/config';
 
 type StageContent = { viewport: Viewport; grid: Grid; vacantZone?: Zone; partnerStrokes: readonly LiveStroke[] };
-
-// Importing the enum would load Skia's main module before CanvasKit in a browser.
-const CLIP_INTERSECT = 1 as ClipOp.Intersect;
 
 const LINE_WIDTH = 2;
 const DASH_LENGTH = 6;

@@ -1,6 +1,6 @@
 import type { Scene, ZoneStrokes } from '@halfsies/ink';
 import { ZONES, type Zone } from '@halfsies/shared';
-import { readLayerCaches, writeLayerCache } from '#shared/lib';
+import type { LayerCaches } from '#shared/lib';
 import { usePreferencesStore } from '#shared/model';
 
 /** Fewer strokes than this are painted in about the time that a cache takes to write. */
@@ -16,6 +16,7 @@ export class SceneCache {
 
   constructor(
     private readonly scene: Scene,
+    private readonly layerCaches: LayerCaches,
     private readonly code: string,
   ) {}
 
@@ -24,7 +25,7 @@ export class SceneCache {
   }
 
   async load(): Promise<void> {
-    this.unimportedCaches = await readLayerCaches(this.code);
+    this.unimportedCaches = await this.layerCaches.readRoom(this.code);
   }
 
   /** Call it once the scene has the room's strokes. */
@@ -40,7 +41,7 @@ export class SceneCache {
       if (!bytes) continue;
       this.cachedCounts[zone] = strokes[zone].length;
       const recentCodes = usePreferencesStore.getState().recentRooms.map(({ code }) => code);
-      void writeLayerCache(this.code, zone, bytes, recentCodes.slice(0, MAX_CACHED_ROOMS));
+      void this.layerCaches.writeZone(this.code, zone, bytes, recentCodes.slice(0, MAX_CACHED_ROOMS));
     }
   }
 }

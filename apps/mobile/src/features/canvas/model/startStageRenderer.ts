@@ -1,6 +1,6 @@
 import { createScene, type Scene, type SkiaApi } from '@halfsies/ink';
 import type { RoomSession } from '@halfsies/sync';
-import { createFrameLoop } from '#shared/lib';
+import { createFrameLoop, type LayerCaches } from '#shared/lib';
 import { usePreferencesStore } from '#shared/model';
 import type { SkiaSurfaceHandle } from '#shared/ui';
 import { findVacantZone } from '../lib/findVacantZone';
@@ -12,6 +12,7 @@ type Options = {
   skia: SkiaApi;
   surface: SkiaSurfaceHandle;
   session: RoomSession;
+  layerCaches: LayerCaches;
   viewportStore: ViewportStore;
   /** Called when the fraction of the strokes that are painted changes. */
   onProgress: (fraction: number) => void;
@@ -28,10 +29,11 @@ const PROGRESS_STEP_COUNT = 20;
 const CACHE_SAVE_DELAY_MS = 300;
 
 /** Draws a frame whenever the ink, the view or the grid changes. React is not involved. */
-export function startStageRenderer({ skia, surface, session, viewportStore, onProgress }: Options): StageRenderer {
+export function startStageRenderer(options: Options): StageRenderer {
+  const { skia, surface, session, layerCaches, viewportStore, onProgress } = options;
   const scene = createScene(skia);
   const painter = new StagePainter(skia, scene);
-  const cache = new SceneCache(scene, session.code);
+  const cache = new SceneCache(scene, layerCaches, session.code);
   /** Null when something other than the bake has changed since the last presented frame. */
   let presentedRevision: number | null = null;
   let reportedProgress = 1;

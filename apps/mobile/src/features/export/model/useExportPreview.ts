@@ -1,18 +1,16 @@
-import type { ZoneStrokes } from '@halfsies/ink';
 import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
-import { renderPreviewUri, useSkia } from '#shared/lib';
+import { renderPreviewUri, useSkia, type RoomPicture } from '#shared/lib';
 
 const PREVIEW_SCALE = 0.36;
 
-/** Returns a data URI of `strokes` as they were on mount. */
-export function useExportPreview(code: string, strokes: ZoneStrokes): string | undefined {
+/** Queries a data URI of `picture` as it was on mount. */
+export function useExportPreview(picture: RoomPicture) {
   const { Skia } = useSkia();
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ['export-preview', useId()],
-    queryFn: ({ signal }) => renderPreviewUri(Skia, { code, strokes }, PREVIEW_SCALE, { signal }),
+    queryFn: ({ signal }) => renderPreviewUri(Skia, picture, PREVIEW_SCALE, { signal }),
     staleTime: 'static',
     gcTime: 0,
   });
-  return data;
 }

@@ -17,11 +17,11 @@ function formatRevision({ rev, lastActiveAt }: RecentRoom): string {
   return `${rev}/${lastActiveAt}`;
 }
 
-async function renderThumbnail({ sync, storage }: Account, room: RecentRoom, signal: AbortSignal) {
+async function renderThumbnail({ sync, storage, layerCaches }: Account, room: RecentRoom, signal: AbortSignal) {
   const { code } = room;
   await yieldToEventLoop(signal);
   const [{ Skia }, { strokes, rev }] = await Promise.all([queryClient.query(skiaQuery), sync.loadStrokes(code)]);
-  const uri = await renderPreviewUri(Skia, { code, strokes }, THUMBNAIL_SCALE, { signal });
+  const uri = await renderPreviewUri(Skia, { code, strokes, layerCaches }, THUMBNAIL_SCALE, { signal });
   await yieldToEventLoop(signal);
   // A copy that could not catch up gets its own, lower rev, so that the picture is drawn again later.
   const revision = formatRevision({ ...room, rev: Math.min(rev, room.rev) });

@@ -1,5 +1,5 @@
 import { FORMER_ARTIST_NAME, HOST_ZONE, type RecentRoom, type Room } from '@halfsies/shared';
-import { deleteLayerCaches, findPartner } from '#shared/lib';
+import { findPartner } from '#shared/lib';
 import { updatePreferences, usePreferencesStore, type Account } from '#shared/model';
 import { deleteThumbnail } from './thumbnailStorage';
 
@@ -16,11 +16,11 @@ export function recordRoomVisit(room: Room): void {
 }
 
 /** Deletes what this device stores of a room in which the user no longer has a seat. */
-export async function deleteLocalRoom({ sync, storage }: Account, code: string): Promise<void> {
+export async function deleteLocalRoom({ sync, storage, layerCaches }: Account, code: string): Promise<void> {
   updatePreferences({ recentRooms: listOtherRooms(code) });
   await Promise.all([
     sync.deleteRoom(code),
     deleteThumbnail(storage, code),
-    deleteLayerCaches((cachedCode) => cachedCode === code),
+    layerCaches.deleteRooms((cachedCode) => cachedCode === code),
   ]);
 }

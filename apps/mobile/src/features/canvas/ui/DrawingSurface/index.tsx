@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSkia } from '#shared/lib';
-import { useOpenRoom } from '#shared/model';
+import { useAccount, useOpenRoom } from '#shared/model';
 import { SkiaSurface, type SkiaSurfaceHandle } from '#shared/ui';
 import { createStageGesture } from '../../lib/createStageGesture';
 import { TouchRouter } from '../../lib/TouchRouter';
@@ -16,6 +16,7 @@ type Props = { onPaintProgress: (fraction: number) => void };
 export function DrawingSurface({ onPaintProgress }: Props) {
   const { Skia: skia } = useSkia();
   const { session } = useOpenRoom();
+  const { layerCaches } = useAccount();
   const viewportStore = useViewportStore();
   const containerRef = useRef<View>(null);
   const surfaceRef = useRef<SkiaSurfaceHandle>(null);
@@ -25,16 +26,23 @@ export function DrawingSurface({ onPaintProgress }: Props) {
   useEffect(() => {
     const surface = surfaceRef.current;
     if (!surface) return;
-    const started = startStageRenderer({ skia, surface, session, viewportStore, onProgress: onPaintProgress });
+    const started = startStageRenderer({
+      skia,
+      surface,
+      session,
+      layerCaches,
+      viewportStore,
+      onProgress: onPaintProgress,
+    });
     setRenderer(started);
     return started.stop;
-  }, [skia, session, viewportStore, onPaintProgress]);
+  }, [skia, session, layerCaches, viewportStore, onPaintProgress]);
 
   const router = useMemo(() => {
-    const { moveView, settleView } = viewportStore.getState();
+    const { moveView, endViewGesture } = viewportStore.getState();
     return new TouchRouter({
       moveView,
-      settleView,
+      endViewGesture,
       beginAction: (point) =>
         renderer && beginTouchAction({ session, viewportStore, getColorAt: renderer.getColorAt }, point),
     });

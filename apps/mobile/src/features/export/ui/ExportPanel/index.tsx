@@ -1,9 +1,9 @@
 import type { ZoneStrokes } from '@halfsies/ink';
-import { useCallback, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { encodePng, renderPicture, useSkia, type ImageFile, type JobOptions } from '#shared/lib';
-import { useOpenRoom } from '#shared/model';
-import { Button, ImageActions, PictureBox, Spinner } from '#shared/ui';
+import { useAccount, useOpenRoom } from '#shared/model';
+import { Button, ErrorText, ImageActions, PictureBox, Spinner } from '#shared/ui';
 import { RESOLUTIONS, type Resolution } from '../../config/resolutions';
 import { useExportPreview } from '../../model/useExportPreview';
 import { ResolutionPicker } from '../ResolutionPicker';
@@ -14,22 +14,26 @@ export function ExportPanel({ strokes, onOpenReplay }: Props) {
   const { Skia } = useSkia();
   const { code } = useOpenRoom().room;
   const [resolution, setResolution] = useState<Resolution>(RESOLUTIONS[0]);
-  const previewUri = useExportPreview(code, strokes);
+  const { layerCaches } = useAccount();
+  const picture = useMemo(() => ({ code, strokes, layerCaches }), [code, strokes, layerCaches]);
+  const preview = useExportPreview(picture);
   const isEmpty = strokes.left.length + strokes.right.length === 0;
 
   const createImage = useCallback(
     async (options: JobOptions): Promise<ImageFile> => ({
       name: `halfsies-${code}${resolution.fileSuffix}.png`,
       mimeType: 'image/png',
-      bytes: await encodePng(await renderPicture(Skia, { code, strokes }, resolution.scale, options)),
+      bytes: await encodePng(await renderPicture(Skia, picture, resolution.scale, options)),
     }),
-    [Skia, code, resolution, strokes],
+    [Skia, code, resolution, picture],
   );
 
   return (
     <>
       <PictureBox label="Preview">
-        {previewUri ? <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} /> : <Spinner />}
+        {preview.isPending && <Spinner />}
+        {preview.isError && <ErrorText message="The preview could not be drawn" />}
+        {preview.isSuccess && <Image source={{ uri: preview.data }} style={StyleSheet.absoluteFill} />}
       </PictureBox>
       <ResolutionPicker value={resolution} onChange={setResolution} />
       <ImageActions createImage={createImage} progressLabel="Making your picture" />
