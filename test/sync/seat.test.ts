@@ -41,6 +41,7 @@ test('a page that was requested from the earlier seat is discarded', async () =>
   await flushMicrotasks();
   await guest.setOnline(false);
   drawStroke(host.session);
+  await flushMicrotasks();
   guest.fetchStrokePage.mockImplementationOnce(async () => {
     const page = server.getStrokePage('right', 0);
     server.seats.right = 'second-seat';

@@ -79,6 +79,7 @@ test("redo skips a stroke that the account's other device has redone", async () 
   tablet.session.undo();
   host.session.undo();
   host.session.undo();
+  await flushMicrotasks();
   tablet.session.redo();
   await flushMicrotasks();
 

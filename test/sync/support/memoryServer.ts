@@ -31,31 +31,31 @@ export class MemoryServer {
   readonly strokes = new Map<string, Omit<Stroke, 'mine'> & { seat: string }>();
   private rev = 0;
   private readonly watchers = new Set<MemoryConnection>();
-  private readonly liveDrafts = new Map<MemoryConnection, Draft>();
+  private readonly liveDrafts = new Map<string, { author: MemoryConnection; draft: Draft }>();
 
   private readonly handlers: Handlers = {
     'room:join': (sender) => {
       this.watchers.add(sender);
       this.broadcast(sender, 'presence', () => this.getPresence(sender.zone));
-      for (const [author, draft] of this.liveDrafts)
+      for (const { author, draft } of this.liveDrafts.values())
         if (author !== sender) sender.deliverBroadcast('stroke:start', draft);
       return { room: this.getRoom(sender.zone) };
     },
     'room:leave': (sender) => this.dropConnection(sender, 0),
     'stroke:start': (sender, draft) => {
-      this.liveDrafts.set(sender, draft);
+      this.liveDrafts.set(draft.id, { author: sender, draft });
       this.broadcast(sender, 'stroke:start', () => draft);
     },
     'stroke:points': (sender, batch) => {
-      const draft = this.liveDrafts.get(sender);
-      if (draft?.id !== batch.id) return createRefusal('stroke_not_found');
+      const draft = this.liveDrafts.get(batch.id)?.draft;
+      if (!draft) return createRefusal('stroke_not_found');
       const encoder = new PointEncoder();
       for (const points of [draft.points, batch.points]) encoder.appendBatch(points);
       draft.points = encoder.points;
       this.broadcast(sender, 'stroke:points', () => batch);
     },
     'stroke:cancel': (sender, reference) => {
-      this.liveDrafts.delete(sender);
+      this.liveDrafts.delete(reference.id);
       this.broadcast(sender, 'stroke:cancel', () => reference);
       if (this.strokes.has(reference.id))
         return this.handlers['stroke:status'](sender, { ...reference, status: 'undone' });
@@ -104,14 +104,15 @@ export class MemoryServer {
   }
 
   dropConnection(connection: MemoryConnection, graceMs = PRESENCE_TIMEOUT_MS) {
-    const liveDraft = this.liveDrafts.get(connection);
-    if (liveDraft) this.storeDraft(connection, liveDraft, 'drawing');
+    for (const { author, draft } of this.liveDrafts.values()) {
+      if (author === connection) this.storeDraft(connection, draft, 'drawing');
+    }
     if (!this.watchers.delete(connection)) return;
     this.broadcast(connection, 'presence', () => ({ ...this.getPresence(connection.zone), graceMs }));
   }
 
   private storeDraft(sender: MemoryConnection, draft: Draft, status: 'drawing' | 'done') {
-    if (this.liveDrafts.get(sender)?.id === draft.id) this.liveDrafts.delete(sender);
+    this.liveDrafts.delete(draft.id);
     const known = this.strokes.get(draft.id);
     const nextStatus = known && known.status !== 'drawing' ? known.status : status;
     if (known?.status === nextStatus && known.points.length >= draft.points.length) return known;

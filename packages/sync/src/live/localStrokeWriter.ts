@@ -1,18 +1,15 @@
 import { clamp, MAX_POINTS_PER_STROKE, ZONE_RECTS, type Draft, type Room, type StrokeStyle } from '@halfsies/shared';
 import type { Outbox } from '../outbox/outbox';
-import type { RealtimeConnection } from '../ports';
 import type { LiveStroke, StrokeWriter } from '../types';
 import { GrowingStroke } from './growingStroke';
 import { normalizeStyle } from './normalizeStyle';
-import { StrokeStream } from './strokeStream';
+import { StrokeStream, type StrokeStreamOptions } from './strokeStream';
 
 const MAX_INT32 = 2 ** 31 - 1;
 
-export type StrokeWriterOptions = {
-  connection: RealtimeConnection;
+export type StrokeWriterOptions = StrokeStreamOptions & {
   outbox: Outbox;
   createUuid: () => string;
-  canStream: () => boolean;
   /** A stroke started or stopped being live. */
   onStrokeChange: (strokeId: string) => void;
   onPointsChange: () => void;
@@ -37,7 +34,7 @@ export function createStrokeWriter(room: Room, style: StrokeStyle, options: Stro
     const seed = Math.floor(Math.random() * MAX_INT32);
     const stroke = new GrowingStroke({ ...normalizeStyle(style), id: options.createUuid(), zone, seed });
     const draft: Draft = { ...stroke.content, code, seat };
-    return { stroke, draft, stream: new StrokeStream(draft, options.connection, options.canStream) };
+    return { stroke, draft, stream: new StrokeStream(draft, options) };
   }
 
   function addPoint(x: number, y: number, time: number): void {

@@ -2,6 +2,13 @@ import { countPoints, POINT_BATCH_INTERVAL_MS, POINT_BATCH_SIZE, PointEncoder, t
 import type { RealtimeConnection } from '../ports';
 import { Timer } from '../timer';
 
+export type StrokeStreamOptions = {
+  connection: RealtimeConnection;
+  canStream: () => boolean;
+  /** Called after each `stroke:start`. */
+  onStreamStart: (strokeId: string) => void;
+};
+
 /** Sends a local stroke to the other devices in batches while it is drawn. Best effort: the outbox delivers it. */
 export class StrokeStream {
   /** True once the server may hold a part of the stroke. */
@@ -13,8 +20,7 @@ export class StrokeStream {
   /** `draft.points` is the live stroke's array, which grows before each call to `addPoint`. */
   constructor(
     private readonly draft: Draft,
-    private readonly connection: RealtimeConnection,
-    private readonly canStream: () => boolean,
+    private readonly options: StrokeStreamOptions,
   ) {}
 
   /** Sends `stroke:start` with all points so far. A new transport needs it again. */
@@ -35,14 +41,19 @@ export class StrokeStream {
 
   private flushBatch(): void {
     const { draft, batch, sentPointCount } = this;
+    const { connection, canStream, onStreamStart } = this.options;
     this.batchTimer.stop();
     this.batch = new PointEncoder();
-    if (!this.canStream()) {
+    if (!canStream()) {
       this.sentPointCount = 0;
       return;
     }
-    if (sentPointCount === 0) this.connection.sendEvent('stroke:start', { ...draft, points: draft.points.slice() });
-    else this.connection.sendEvent('stroke:points', { id: draft.id, from: sentPointCount, points: batch.points });
+    if (sentPointCount === 0) {
+      connection.sendEvent('stroke:start', { ...draft, points: draft.points.slice() });
+      onStreamStart(draft.id);
+    } else {
+      connection.sendEvent('stroke:points', { id: draft.id, from: sentPointCount, points: batch.points });
+    }
     this.sentPointCount = countPoints(draft.points);
     this.hasSentPoints = true;
   }

@@ -12,6 +12,15 @@ export type OutboxEntry = OutboxRecord & {
   key: string;
   /** True once the entry is known to be on disk. */
   isStored: boolean;
+  /** True until the entry's first write has succeeded or failed. */
+  isWriting: boolean;
+};
+
+type OutboxEvents = {
+  /** An entry for `stroke` was added or removed. */
+  change: (stroke: StrokeReference) => void;
+  /** An entry's `isWriting` became false. */
+  writeSettled: () => void;
 };
 
 /**
@@ -19,8 +28,7 @@ export type OutboxEntry = OutboxRecord & {
  * Each entry has its own random key, so browser tabs that share the storage never overwrite each other.
  */
 export class Outbox {
-  /** `change` fires when an entry for that stroke is added or removed. */
-  readonly events = createNanoEvents<{ change: (stroke: StrokeReference) => void }>();
+  readonly events = createNanoEvents<OutboxEvents>();
   private entries = new Set<OutboxEntry>();
   private readonly entriesByStrokeId = new Map<string, OutboxEntry[]>();
   private readonly seenKeys = new Set<string>();
@@ -57,7 +65,15 @@ export class Outbox {
     // The clock orders entries across tabs; `lastSequence` keeps the order if the clock is set back.
     const sequence = Math.max(Date.now(), this.lastSequence + 1);
     const key = OUTBOX_KEY_PREFIX + this.createUuid();
-    const entry = { sequence, seat, createdAt: new Date().toISOString(), change, key, isStored: false };
+    const entry = {
+      sequence,
+      seat,
+      createdAt: new Date().toISOString(),
+      change,
+      key,
+      isStored: false,
+      isWriting: true,
+    };
     this.indexEntry(entry);
     this.saveEntry(entry);
     this.events.emit('change', change.payload);
@@ -99,7 +115,7 @@ export class Outbox {
 
   private parseEntry(key: string, text: string): OutboxEntry | null {
     const record = OUTBOX_FORMAT.parse(text);
-    if (record) return { ...record, key, isStored: true };
+    if (record) return { ...record, key, isStored: true, isWriting: false };
     this.seenKeys.add(key);
     if (!OUTBOX_FORMAT.isNewerVersion(text)) {
       this.onError(UNREADABLE_ENTRY_ERROR);
@@ -127,6 +143,9 @@ export class Outbox {
     const text = this.entries.has(entry) ? OUTBOX_FORMAT.serialize({ sequence, seat, createdAt, change }) : null;
     if (await this.storage.writeItem(entry.key, text)) entry.isStored = text !== null;
     else this.unsavedEntries.push(entry);
+    if (!entry.isWriting) return;
+    entry.isWriting = false;
+    this.events.emit('writeSettled');
   }
 }
 

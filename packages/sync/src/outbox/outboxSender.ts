@@ -1,6 +1,8 @@
 import { countPoints, type Acknowledgement } from '@halfsies/shared';
+import { getRetryDelay } from '../backoff';
 import type { RealtimeConnection } from '../ports';
 import type { Change } from '../storage/formats';
+import { Timer } from '../timer';
 import type { Outbox, OutboxEntry } from './outbox';
 
 /**
@@ -10,16 +12,29 @@ import type { Outbox, OutboxEntry } from './outbox';
 const MAX_UNACKNOWLEDGED_POINTS = 2_500;
 /** An event's other fields take about as many bytes as this many points. */
 const OVERHEAD_POINTS_PER_ENTRY = 25;
+/** Below the number of live strokes that the server holds for one socket. */
+const MAX_OVERTAKEN_ENTRIES = 8;
+/** After these, the entries in memory are sent anyway: with a broken storage they exist nowhere else. */
+const MAX_READ_RETRIES = 5;
 
-/** The entries that await an acknowledgement on one transport. */
-type SendWindow = { entries: Set<OutboxEntry>; pointCount: number; isOpen: boolean; lastRequest?: Promise<unknown> };
+/** The state of one transport. */
+type SendWindow = {
+  /** The entries that await an acknowledgement, and their total size. */
+  entries: Set<OutboxEntry>;
+  pointCount: number;
+  /** The strokes whose `stroke:start` has been sent, and whose end or cancel has not. */
+  liveStrokeIds: Set<string>;
+  isOpen: boolean;
+  lastRequest?: Promise<unknown>;
+};
 
 /** Records an acknowledgement. The entry stays in the outbox until the promise resolves. */
 type AcknowledgementHandler = (entry: OutboxEntry, acknowledgement: Acknowledgement<Change['name']>) => Promise<void>;
 
-/** Sends the outbox in order, pipelined. On each new transport it starts again from the oldest entry. */
+/** Sends the outbox in order, pipelined, each entry after its write. A new transport starts from the oldest entry. */
 export class OutboxSender {
   private sendWindow = createSendWindow();
+  private readonly readRetryTimer = new Timer();
   private readonly acknowledgedEntries = new Map<OutboxEntry, Promise<void>>();
 
   constructor(
@@ -28,46 +43,70 @@ export class OutboxSender {
     private readonly onAcknowledgement: AcknowledgementHandler,
   ) {
     outbox.events.on('change', () => this.fillWindow());
-    connection.onStatusChange(() => void this.resetWindow());
-    void this.resetWindow();
+    outbox.events.on('writeSettled', () => this.fillWindow());
+    connection.onStatusChange(() => this.resetWindow());
+    this.resetWindow();
   }
 
-  /** True if an event sent now reaches the server after every entry. */
-  hasSentAllEntries(): boolean {
-    return this.sendWindow.isOpen && this.findUnsentEntry() === undefined;
+  /**
+   * True if streaming a live stroke now cannot change the paint order. When a connection drops, the server stores its
+   * live strokes oldest first, so a new one may overtake the end of a stroke that the server also holds as live.
+   */
+  canStream(): boolean {
+    const { isOpen, liveStrokeIds } = this.sendWindow;
+    let overtakenCount = 0;
+    for (const { change, isWriting } of this.iterateUnsentEntries()) {
+      const isUnknownStroke = change.name === 'stroke:end' && !liveStrokeIds.has(change.payload.id);
+      overtakenCount++;
+      if (!isWriting || isUnknownStroke || overtakenCount > MAX_OVERTAKEN_ENTRIES) return false;
+    }
+    return isOpen;
+  }
+
+  recordStrokeStart(strokeId: string): void {
+    this.sendWindow.liveStrokeIds.add(strokeId);
   }
 
   async waitForAcknowledgedEntries(): Promise<void> {
     await Promise.all(this.acknowledgedEntries.values());
   }
 
-  private async resetWindow(): Promise<void> {
-    const sendWindow = createSendWindow();
-    this.sendWindow = sendWindow;
-    if (this.connection.getStatus() !== 'connected') return;
-    await this.outbox.loadEntries();
+  private resetWindow(): void {
+    this.readRetryTimer.stop();
+    this.sendWindow = createSendWindow();
+    if (this.connection.getStatus() === 'connected') void this.openWindow(this.sendWindow, 0);
+  }
+
+  /** Reads the disk first, because it may hold older entries. */
+  private async openWindow(sendWindow: SendWindow, retryCount: number): Promise<void> {
+    const isLoaded = await this.outbox.loadEntries();
+    if (sendWindow !== this.sendWindow) return;
+    if (!isLoaded && retryCount < MAX_READ_RETRIES) {
+      this.readRetryTimer.start(getRetryDelay(retryCount), () => void this.openWindow(sendWindow, retryCount + 1));
+      return;
+    }
     sendWindow.isOpen = true;
     this.fillWindow();
   }
 
   private fillWindow(): void {
-    while (this.sendWindow.isOpen) {
-      const entry = this.findUnsentEntry();
-      if (!entry || !hasCapacity(this.sendWindow, entry)) return;
-      void this.sendEntry(entry, this.sendWindow);
+    const { sendWindow } = this;
+    for (const entry of this.iterateUnsentEntries()) {
+      if (!sendWindow.isOpen || entry.isWriting || !hasCapacity(sendWindow, entry)) return;
+      void this.sendEntry(entry, sendWindow);
     }
   }
 
-  private findUnsentEntry(): OutboxEntry | undefined {
+  private *iterateUnsentEntries(): Generator<OutboxEntry> {
     for (const entry of this.outbox.getEntries()) {
-      if (!this.sendWindow.entries.has(entry) && !this.acknowledgedEntries.has(entry)) return entry;
+      if (!this.sendWindow.entries.has(entry) && !this.acknowledgedEntries.has(entry)) yield entry;
     }
-    return undefined;
   }
 
   private async sendEntry(entry: OutboxEntry, sendWindow: SendWindow): Promise<void> {
     const { name, payload } = entry.change;
     const pointCount = getSizeInPoints(entry);
+    sendWindow.liveStrokeIds.delete(payload.id);
     sendWindow.entries.add(entry);
     sendWindow.pointCount += pointCount;
 
@@ -97,7 +136,7 @@ export class OutboxSender {
 }
 
 function createSendWindow(): SendWindow {
-  return { entries: new Set(), pointCount: 0, isOpen: false };
+  return { entries: new Set(), pointCount: 0, liveStrokeIds: new Set(), isOpen: false };
 }
 
 function getSizeInPoints({ change }: OutboxEntry): number {

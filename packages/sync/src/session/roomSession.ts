@@ -117,8 +117,8 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
     }
     writer = createStrokeWriter(room, style, {
       ...options,
-      // The server stores a live stroke if the connection drops, so it must not overtake the outbox.
-      canStream: () => watcher.isJoined && sender.hasSentAllEntries(),
+      canStream: () => watcher.isJoined && sender.canStream(),
+      onStreamStart: (strokeId) => sender.recordStrokeStart(strokeId),
       onStrokeChange(strokeId) {
         localStrokeIds.add(strokeId);
         publishChanges([strokeId]);
