@@ -56,6 +56,21 @@ test('a page that was requested from the earlier seat is discarded', async () =>
   expect(guest.session.state.getState().canUndo).toBe(false);
 });
 
+test('strokes fetched without opening the room cannot be undone from a later seat', async () => {
+  const { server, guest } = await startMemoryRoom();
+  const id = drawStroke(guest.session);
+  await flushMicrotasks();
+  guest.session.close();
+  await guest.client.deleteRoom(server.code);
+  await guest.client.loadStrokes(server.code);
+  server.seats.right = 'second-seat';
+
+  const { session } = await guest.restart({ isOnline: true });
+
+  expect(getVisibleIds(session, 'right')).toEqual([id]);
+  expect(session.state.getState().canUndo).toBe(false);
+});
+
 test('room:removed sets the error and stops drawing', async () => {
   const { server, guest } = await startMemoryRoom();
 

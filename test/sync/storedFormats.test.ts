@@ -10,8 +10,8 @@ const UNSENT_ID = '33333333-3333-4333-8333-333333333333';
 const VERSION_1_ITEMS = {
   'room/blue-owl-17/room': `{"version":1,"data":{"code":"blue-owl-17","status":"waiting","rev":2,"zone":"left",
     "seat":"seat-1","members":[{"zone":"left","online":true,"lastSeen":"2027-01-01T10:00:00.000Z","graceMs":0,
-    "displayName":"Ada"}]}}`,
-  'room/blue-owl-17/segment/a': `{"version":1,"data":{"seat":"seat-1","revRanges":[[0,2]],"strokes":[
+    "displayName":"Ada"}],"epoch":"epoch-1"}}`,
+  'room/blue-owl-17/segment/a': `{"version":1,"data":{"seat":"seat-1","epoch":"epoch-1","revRanges":[[0,2]],"strokes":[
     {"id":"${STORED_ID}","zone":"left","brush":"neon","color":"#FF2E88","size":12,"opacity":1,"seed":7,
      "points":[10,20,0,1,2,16],"status":"done","mine":true,"createdAt":"2027-01-01T10:00:01.000Z","seq":1,"order":1,"rev":1},
     {"id":"${UNDONE_ID}","zone":"left","brush":"spray","color":"#000000","size":30,"opacity":1,"seed":8,

@@ -27,6 +27,7 @@ CREATE TABLE "rooms" (
 	"code" text PRIMARY KEY NOT NULL,
 	"status" "room_status" DEFAULT 'waiting' NOT NULL,
 	"rev" integer DEFAULT 0 NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"canvas_width" integer DEFAULT 2000 NOT NULL,
 	"canvas_height" integer DEFAULT 1400 NOT NULL,
 	"created_at" timestamp with time zone DEFAULT now() NOT NULL,

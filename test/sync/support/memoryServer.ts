@@ -29,6 +29,7 @@ export class MemoryServer {
   readonly code = 'blue-owl-17';
   readonly seats: Record<Zone, string> = { left: randomUUID(), right: randomUUID() };
   readonly strokes = new Map<string, Omit<Stroke, 'mine'> & { seat: string }>();
+  readonly epoch = 'epoch-1';
   private rev = 0;
   private readonly watchers = new Set<MemoryConnection>();
   private readonly liveDrafts = new Map<string, { author: MemoryConnection; draft: Draft }>();
@@ -84,7 +85,15 @@ export class MemoryServer {
 
   getRoom(zone: Zone): Room {
     const members = ZONES.map((memberZone) => ({ ...this.getPresence(memberZone), displayName: memberZone }));
-    return { code: this.code, status: 'active', rev: this.rev, zone, seat: this.seats[zone], members };
+    return {
+      code: this.code,
+      status: 'active',
+      rev: this.rev,
+      epoch: this.epoch,
+      zone,
+      seat: this.seats[zone],
+      members,
+    };
   }
 
   getStrokePage(zone: Zone, afterRev: number): StrokePage {
@@ -93,7 +102,7 @@ export class MemoryServer {
       .sort((first, second) => first.rev - second.rev);
     const strokes = changed.slice(0, PAGE_SIZE).map(({ id }) => this.getStroke(id, zone));
     const more = changed.length > PAGE_SIZE;
-    return { strokes, rev: more ? strokes.at(-1)!.rev : this.rev, more };
+    return { strokes, rev: more ? strokes.at(-1)!.rev : this.rev, more, seat: this.seats[zone], epoch: this.epoch };
   }
 
   handleEvent(sender: MemoryConnection, name: DeviceEventName, payload: unknown) {

@@ -78,6 +78,8 @@ export const rooms = pg.pgTable(
     code: pg.text('code').primaryKey(),
     status: roomStatusEnum('status').notNull().default('waiting'),
     rev: pg.integer('rev').notNull().default(0),
+    /** The operator replaces it after a restore, which makes every device fetch the room again. */
+    epoch: pg.uuid('epoch').notNull().defaultRandom(),
     canvasWidth: pg.integer('canvas_width').notNull().default(CANVAS_WIDTH),
     canvasHeight: pg.integer('canvas_height').notNull().default(CANVAS_HEIGHT),
     createdAt: defineTimestamp('created_at'),

@@ -19,6 +19,7 @@ function selectMemberRows(db: Queryable, codes: string[]) {
   return db
     .select({
       ...ROOM_COLUMNS,
+      epoch: rooms.epoch,
       seat: seats.id,
       zone: seats.zone,
       joinedAt: seats.joinedAt,
@@ -54,8 +55,8 @@ export async function loadRoomSnapshot(db: Queryable, codes: string[]): Promise<
       const rows = rowsByCode.get(code) ?? [];
       const ownRow = rows.find((row) => row.userId === userId);
       if (!ownRow) return undefined;
-      const { status, rev, zone, seat } = ownRow;
-      return { code, status, rev, zone, seat, members: rows.map(convertToMember) };
+      const { status, rev, epoch, zone, seat } = ownRow;
+      return { code, status, rev, epoch, zone, seat, members: rows.map(convertToMember) };
     },
   };
 }

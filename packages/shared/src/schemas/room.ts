@@ -25,6 +25,8 @@ export const roomSchema = z.object({
   code: roomCodeSchema,
   status: roomStatusSchema,
   rev: revSchema,
+  /** Changes after a database restore. Revs of different epochs are not comparable. */
+  epoch: z.string(),
   /** The caller's zone and seat id. Leaving for good and joining again gives a new seat. */
   zone: zoneSchema,
   seat: z.string(),

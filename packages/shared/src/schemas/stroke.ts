@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { BRUSHES, MAX_BRUSH_SIZE, MAX_POINTS_PER_STROKE, MAX_STROKES_PER_PAGE, MIN_BRUSH_SIZE } from '../constants';
 import { countPoints, VALUES_PER_POINT } from '../points';
 import { revSchema, roomCodeSchema, timestampSchema, zoneSchema } from './common';
+import { roomSchema } from './room';
 
 const strokeIdSchema = z.uuid().toLowerCase();
 
@@ -77,5 +78,7 @@ export const strokePageQuerySchema = z.object({
 });
 export type StrokePageQuery = z.infer<typeof strokePageQuerySchema>;
 
-export const strokePageSchema = z.object({ strokes: z.array(strokeSchema), rev: revSchema, more: z.boolean() });
+export const strokePageSchema = roomSchema
+  .pick({ seat: true, epoch: true })
+  .extend({ strokes: z.array(strokeSchema), rev: revSchema, more: z.boolean() });
 export type StrokePage = z.infer<typeof strokePageSchema>;

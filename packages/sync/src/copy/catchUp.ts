@@ -7,7 +7,7 @@ import type { RoomCopy } from './roomCopy';
 /** A full page can exceed the request timeout on a slow link, so after a failure a catch-up uses this limit. */
 const REDUCED_PAGE_LIMIT = 100;
 
-/** Applies the page after the copy's cursor. Resolves to false if the request fails or the cursor does not advance. */
+/** Applies the page after the copy's cursor. Resolves to false if the request fails or makes no progress. */
 export async function fetchNextPage(
   copy: RoomCopy,
   fetchStrokePage: FetchStrokePage,
@@ -16,8 +16,8 @@ export async function fetchNextPage(
   const { cursor, generation } = copy;
   const page = await fetchStrokePage(copy.code, cursor, limit).catch(() => null);
   if (!page || copy.generation !== generation) return false;
-  copy.applyPage(page);
-  return copy.cursor > cursor;
+  copy.applyPage(page, cursor);
+  return copy.cursor > cursor || copy.generation !== generation;
 }
 
 /** While enabled, fetches pages whenever the copy is behind, and retries failed requests with backoff. */

@@ -2,6 +2,7 @@ import type { Room, Stroke, StrokePage } from '@halfsies/shared';
 import { createNanoEvents } from 'nanoevents';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { getRoomKeys, ROOM_FORMAT } from '../storage/formats';
+import { isSameScope, type CopyScope } from './copyScope';
 import { mergeStroke } from './mergeStroke';
 import { SegmentLog } from './segmentLog';
 
@@ -21,9 +22,10 @@ export class RoomCopy {
   cursor = 0;
   /** The highest rev that the server is known to have reached. */
   latestRev = 0;
-  /** Incremented by `clear`, so that the response to an earlier request can be discarded. */
+  /** Incremented when the scope changes, so that the response to an earlier request can be discarded. */
   generation = 0;
 
+  private scope: CopyScope | null = null;
   private log: SegmentLog;
   private savedCursor = 0;
   private readonly unsavedStrokeIds = new Set<string>();
@@ -45,26 +47,23 @@ export class RoomCopy {
   /** Must complete before any other method is called. */
   async loadFromDisk(): Promise<void> {
     this.room = ROOM_FORMAT.parse(await this.storage.readItem(getRoomKeys(this.code).room));
-    const { strokes, cursor } = await this.log.readStrokes(this.room?.seat ?? null);
+    const { scope, strokes, cursor } = await this.log.readStrokes(this.room?.seat);
+    this.scope = scope ?? this.room;
     this.strokes = strokes;
     this.cursor = this.savedCursor = cursor;
-    this.latestRev = Math.max(cursor, this.room?.rev ?? 0);
+    this.latestRev = this.room && isSameScope(this.room, this.scope) ? Math.max(cursor, this.room.rev) : cursor;
   }
 
   /** True unless the copy is known to be of another seat. */
   matchesSeat(seat: string): boolean {
-    return this.room === null || this.room.seat === seat;
+    return this.scope === null || this.scope.seat === seat;
   }
 
-  /** A new seat clears the copy, because each stroke's `mine` is relative to the seat. */
   applyRoom(room: Room): void {
-    if (!this.matchesSeat(room.seat)) {
-      this.events.emit('newSeat', room.seat);
-      void this.clear();
-    }
+    const removedIds = this.adoptScope(room);
     this.room = room;
     void this.storage.writeItem(getRoomKeys(this.code).room, ROOM_FORMAT.serialize(room));
-    this.commitChange([], room.rev);
+    this.commitChange([], room.rev, removedIds);
   }
 
   applyStroke(stroke: Stroke): void {
@@ -78,22 +77,19 @@ export class RoomCopy {
     else this.commitChange([], rev);
   }
 
-  /** `page` must have been requested from a rev at or below the cursor. */
-  applyPage(page: StrokePage): void {
-    this.cursor = Math.max(this.cursor, page.rev);
-    this.commitChange(page.strokes, page.more ? page.rev + 1 : page.rev);
+  /** `afterRev` is the rev that `page` was requested from. */
+  applyPage(page: StrokePage, afterRev: number): void {
+    const removedIds = this.adoptScope(page);
+    // A new scope resets the cursor, which leaves a gap before the page.
+    if (afterRev <= this.cursor) this.cursor = Math.max(this.cursor, page.rev);
+    this.commitChange(page.strokes, page.more ? page.rev + 1 : page.rev, removedIds);
   }
 
   /** Deletes everything that is stored under the room's keys. */
   clear(): Promise<void> {
     const strokeIds = [...this.strokes.keys()];
-    const deletion = this.storage.deleteByPrefix(getRoomKeys(this.code).prefix);
+    const deletion = this.resetStrokes(getRoomKeys(this.code).prefix);
     this.room = null;
-    this.log = this.createLog();
-    this.strokes.clear();
-    this.unsavedStrokeIds.clear();
-    this.cursor = this.savedCursor = 0;
-    this.generation++;
     this.events.emit('change', strokeIds);
     return deletion;
   }
@@ -103,7 +99,35 @@ export class RoomCopy {
     return this.lastSave;
   }
 
-  private commitChange(strokes: readonly Stroke[], rev: number): void {
+  /** A new seat clears the whole copy, and a new epoch only its strokes. Returns the ids of the removed strokes. */
+  private adoptScope({ seat, epoch }: CopyScope): string[] {
+    if (isSameScope({ seat, epoch }, this.scope)) return [];
+    const { prefix, segmentPrefix } = getRoomKeys(this.code);
+    const removedIds = this.scope ? [...this.strokes.keys()] : [];
+    if (!this.matchesSeat(seat)) {
+      this.events.emit('newSeat', seat);
+      this.room = null;
+      void this.resetStrokes(prefix);
+    } else if (this.scope) {
+      void this.resetStrokes(segmentPrefix);
+    }
+    this.scope = { seat, epoch };
+    this.generation++;
+    return removedIds;
+  }
+
+  /** Empties the copy in memory, and deletes the keys under `keyPrefix`. */
+  private resetStrokes(keyPrefix: string): Promise<void> {
+    this.scope = null;
+    this.log = this.createLog();
+    this.strokes.clear();
+    this.unsavedStrokeIds.clear();
+    this.cursor = this.savedCursor = this.latestRev = 0;
+    this.generation++;
+    return this.storage.deleteByPrefix(keyPrefix);
+  }
+
+  private commitChange(strokes: readonly Stroke[], rev: number, removedIds: readonly string[] = []): void {
     this.latestRev = Math.max(this.latestRev, rev);
     for (const stroke of strokes) {
       mergeStroke(this.strokes, stroke);
@@ -112,18 +136,18 @@ export class RoomCopy {
     // Changes that arrive during a write share the next segment.
     if (!this.isSaveQueued) this.lastSave = this.lastSave.then(() => this.saveChanges());
     this.isSaveQueued = true;
-    const strokeIds = strokes.map((stroke) => stroke.id);
-    this.events.emit('change', strokeIds);
+    this.events.emit('change', [...removedIds, ...strokes.map((stroke) => stroke.id)]);
   }
 
   private async saveChanges(): Promise<void> {
-    const { savedCursor, cursor } = this;
-    const strokes = [...this.unsavedStrokeIds].flatMap((id) => this.strokes.get(id) ?? []);
+    const { scope, savedCursor, cursor } = this;
     this.isSaveQueued = false;
+    if (!scope) return;
+    const strokes = [...this.unsavedStrokeIds].flatMap((id) => this.strokes.get(id) ?? []);
     this.unsavedStrokeIds.clear();
     this.savedCursor = cursor;
     if (strokes.length === 0 && cursor === savedCursor) return;
-    await this.log.appendSegment(this.room?.seat ?? null, [savedCursor, cursor], strokes);
+    await this.log.appendSegment(scope, [savedCursor, cursor], strokes);
   }
 
   private createLog(): SegmentLog {

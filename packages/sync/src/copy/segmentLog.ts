@@ -1,6 +1,7 @@
 import type { Stroke } from '@halfsies/shared';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { SEGMENT_FORMAT } from '../storage/formats';
+import { isSameScope, type CopyScope } from './copyScope';
 import { mergeStroke } from './mergeStroke';
 import { findContiguousRev, mergeRevRanges, type RevRange } from './revRanges';
 
@@ -28,12 +29,18 @@ export class SegmentLog {
     private readonly keyPrefix: string,
   ) {}
 
-  /** Merges the segments of `seat`, and deletes those that are unreadable or belong to another seat. */
-  async readStrokes(seat: string | null): Promise<{ strokes: Map<string, Stroke>; cursor: number }> {
+  /**
+   * Merges the segments of one scope, and deletes the others and the unreadable ones. The scope is that of the first
+   * segment that matches `seat`, if one is given; the server's next answer corrects a stale scope.
+   */
+  async readStrokes(seat?: string): Promise<{ scope: CopyScope | null; strokes: Map<string, Stroke>; cursor: number }> {
+    let scope: CopyScope | null = null;
     const segments: Segment[] = [];
     for (const [key, text] of (await this.storage.readEntries(this.keyPrefix)) ?? []) {
       const segment = SEGMENT_FORMAT.parse(text);
-      if (segment && (segment.seat ?? seat) === seat) segments.push({ ...segment, key });
+      if (segment && (seat === undefined || segment.seat === seat))
+        scope ??= { seat: segment.seat, epoch: segment.epoch };
+      if (segment && isSameScope(segment, scope)) segments.push({ ...segment, key });
       else void this.storage.writeItem(key, null);
     }
     const { strokes, revRanges } = mergeSegments(segments);
@@ -44,10 +51,10 @@ export class SegmentLog {
       .map((segment) => ({ ...segment, strokes: segment.strokes.filter(isCurrent) }))
       .filter((segment) => estimateBytes([segment]) < FULL_SEGMENT_BYTES / 2);
 
-    return { strokes, cursor: findContiguousRev(revRanges) };
+    return { scope, strokes, cursor: findContiguousRev(revRanges) };
   }
 
-  async appendSegment(seat: string | null, revRange: RevRange, strokes: Stroke[]): Promise<void> {
+  async appendSegment({ seat, epoch }: CopyScope, revRange: RevRange, strokes: Stroke[]): Promise<void> {
     const segment: Segment = { key: this.keyPrefix + this.createUuid(), revRanges: [revRange], strokes };
     const candidates = [...this.smallSegments, segment];
     if (candidates.length >= MAX_SMALL_SEGMENTS || estimateBytes(candidates) >= FULL_SEGMENT_BYTES) {
@@ -60,7 +67,7 @@ export class SegmentLog {
     if (estimateBytes([segment]) < FULL_SEGMENT_BYTES) this.smallSegments.push(segment);
 
     const { key, ...content } = segment;
-    await this.storage.writeItem(key, SEGMENT_FORMAT.serialize({ seat, ...content }));
+    await this.storage.writeItem(key, SEGMENT_FORMAT.serialize({ seat, epoch, ...content }));
   }
 }
 

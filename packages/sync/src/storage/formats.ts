@@ -84,8 +84,8 @@ export const REDO_STACK_FORMAT = new StoredFormat(1, z.array(z.string()));
 export const SEGMENT_FORMAT = new StoredFormat(
   1,
   z.object({
-    /** Null if the strokes were fetched before the room was first opened. */
-    seat: z.string().nullable(),
+    seat: z.string(),
+    epoch: z.string(),
     revRanges: z.array(z.tuple([revSchema, revSchema])),
     strokes: z.custom<Stroke[]>((value) => Array.isArray(value) && value.every(isStroke)),
   }),

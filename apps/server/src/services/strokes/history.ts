@@ -42,5 +42,7 @@ export async function getStrokePage(
     strokes: rows.map((row) => ({ ...row, createdAt: row.createdAt.toISOString() })),
     rev: pageRev,
     more: pageRev < room.rev,
+    seat: room.seat,
+    epoch: room.epoch,
   };
 }
