@@ -18,13 +18,21 @@ import {
 
 const server = await startFileServer();
 
-/** Holds the room's row lock, which blocks the server's next write until the returned function is called. */
-async function lockRoom(code: string) {
+/** Holds the locks that `statement` takes until the returned function is called. */
+async function holdLocks(statement: string, values?: unknown[]) {
   const client = await connectClient(server.databaseUrl);
   onTestFinished(() => client.end());
   await client.query('begin');
-  await client.query('select 1 from rooms where code = $1 for update', [code]);
+  await client.query(statement, values);
   return () => client.query('rollback');
+}
+
+function lockRoom(code: string) {
+  return holdLocks('select 1 from rooms where code = $1 for no key update', [code]);
+}
+
+function blockWrites() {
+  return holdLocks('lock table strokes in share mode');
 }
 
 async function waitForBlockedBackend() {
@@ -43,7 +51,7 @@ async function startServerBehindProxy() {
 
 it('neither acknowledges nor overtakes a change whose write fails', async () => {
   const { code, host, guest } = await createActiveRoom(server);
-  const unlockRoom = await lockRoom(code);
+  const unblockWrites = await blockWrites();
   const drafts = Array.from({ length: 3 }, () => createDraft(host.room));
   const firstResult = Promise.allSettled([host.sendEvent('stroke:end', drafts[0])]);
   const backendPid = await waitForBlockedBackend();
@@ -51,7 +59,7 @@ it('neither acknowledges nor overtakes a change whose write fails', async () => 
   await host.startStroke(drafts[2]);
 
   await server.runSql('select pg_terminate_backend($1)', [backendPid]);
-  await unlockRoom();
+  await unblockWrites();
   expect([...(await firstResult), ...(await secondResult)]).toMatchObject(Array(2).fill({ status: 'rejected' }));
   await guest.waitForBroadcast('stroke:cancel', { id: drafts[2].id });
 
@@ -64,7 +72,7 @@ it("stores the other rooms' changes of a batch in which one write fails", async 
   await server.runSql('alter table strokes add check (seed <> 13)');
   const [blockedRoom, failingRoom, healthyRoom] = await runConcurrently(3, () => createActiveRoom(server));
   // While one write is blocked, the next two accumulate into one batch.
-  const unlockRoom = await lockRoom(blockedRoom.code);
+  const unblockWrites = await blockWrites();
   const blockedWrite = blockedRoom.host.storeStroke();
   await waitForBlockedBackend();
   const results = Promise.allSettled([
@@ -73,9 +81,33 @@ it("stores the other rooms' changes of a batch in which one write fails", async 
     healthyRoom.host.storeStroke(),
   ]);
   await Promise.all([failingRoom.host.flushBroadcasts(), healthyRoom.host.flushBroadcasts()]);
-  await unlockRoom();
+  await unblockWrites();
 
   expect((await results).map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+});
+
+it("stores other rooms' changes while one room is locked, and that room's afterwards", async () => {
+  const [lockedRoom, otherRoom] = await runConcurrently(2, () => createActiveRoom(server));
+  const unlockRoom = await lockRoom(lockedRoom.code);
+  const blockedWrite = lockedRoom.host.storeStroke();
+  await lockedRoom.host.flushBroadcasts();
+
+  await otherRoom.host.storeStroke();
+  await unlockRoom();
+
+  const { id } = await blockedWrite;
+  expect(await lockedRoom.host.fetchStrokeIds()).toEqual([id]);
+});
+
+it("stores none of a socket's later changes when a room's lock times out", async () => {
+  const { code, host } = await createActiveRoom(server);
+  const otherRoom = await host.createRoom();
+  await lockRoom(code);
+
+  const results = await Promise.allSettled([host.storeStroke(), host.sendEvent('stroke:end', createDraft(otherRoom))]);
+
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'rejected']);
+  expect(await host.fetchAllStrokes(otherRoom.code)).toEqual([]);
 });
 
 it('closes the transport instead of refusing a change when the session has expired', async () => {

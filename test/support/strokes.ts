@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { clampPointsToZone, ZONE_RECTS, type Draft, type Room, type StrokeContent } from '@halfsies/shared';
 import { openDatabase, runTransaction, type Queryable } from '../../apps/server/src/db/database';
 import { createLogger } from '../../apps/server/src/lib/logger';
+import { lockRooms } from '../../apps/server/src/services/roomStatus';
 import { getMemberIds } from '../../apps/server/src/services/seats';
 import { Cancellations } from '../../apps/server/src/services/strokes/cancellations';
 import { loadLockedRooms, saveLockedRooms } from '../../apps/server/src/services/strokes/repository';
@@ -32,7 +33,9 @@ async function storeBatch(tx: Queryable, code: string, contents: readonly Stroke
     code,
     points: clampPointsToZone(content.points, content.zone),
   }));
-  const rooms = await loadLockedRooms(tx, drafts);
+  // Unlike `loadLockedRooms`, this waits for the lock.
+  await lockRooms(tx, [code]);
+  const { rooms } = await loadLockedRooms(tx, drafts);
   const memberIds = await getMemberIds(tx, code);
   for (const draft of drafts) {
     const authorId = memberIds[draft.zone];

@@ -2,7 +2,7 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import { RequestError } from '../lib/errors';
+import { getRootCause, RequestError } from '../lib/errors';
 import type { Logger } from '../lib/logger';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
@@ -10,13 +10,17 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 export const CONNECT_TIMEOUT_MS = 5_000;
+export const LOCK_TIMEOUT_MS = 3_000;
+
+/** SQLSTATE classes: connection exception, insufficient resources, lock not available, operator intervention. */
+const OUTAGE_SQLSTATE_PATTERN = /^(08|53|55|57)/;
 
 export function openDatabase(url: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'halfsies',
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    lock_timeout: 3_000,
+    lock_timeout: LOCK_TIMEOUT_MS,
     statement_timeout: 7_000,
     // Client-side, for a link that has gone silent.
     query_timeout: 8_000,
@@ -41,6 +45,12 @@ export async function runTransaction<Result>(db: Database, work: (tx: Queryable)
   } finally {
     client.release(isFaulty);
   }
+}
+
+/** True if PostgreSQL rejected the statement itself, as opposed to being unreachable or overloaded. */
+export function isStatementError(error: unknown): boolean {
+  const cause = getRootCause(error);
+  return cause instanceof pg.DatabaseError && !OUTAGE_SQLSTATE_PATTERN.test(cause.code ?? '');
 }
 
 /** Like `inArray`, but with one array parameter, so the number of values is unlimited. */

@@ -1,5 +1,6 @@
 import type { RoomStatus } from '@halfsies/shared';
 import { and, eq, ne, sql } from 'drizzle-orm';
+import type { LockConfig } from 'drizzle-orm/pg-core';
 import { isAnyOf, type Queryable } from '../db/database';
 import { rooms } from '../db/schema';
 
@@ -10,8 +11,13 @@ const effectiveStatus = sql<RoomStatus>`
 export const ROOM_COLUMNS = { code: rooms.code, status: effectiveStatus, rev: rooms.rev };
 
 /** Every change to a room's seats or strokes holds this lock. The fixed order prevents deadlocks. */
-export async function lockRooms(tx: Queryable, codes: string[]) {
-  return tx.select(ROOM_COLUMNS).from(rooms).where(isAnyOf(rooms.code, codes)).orderBy(rooms.code).for('no key update');
+export async function lockRooms(tx: Queryable, codes: string[], config?: LockConfig) {
+  return tx
+    .select(ROOM_COLUMNS)
+    .from(rooms)
+    .where(isAnyOf(rooms.code, codes))
+    .orderBy(rooms.code)
+    .for('no key update', config);
 }
 
 /** Restarts the inactivity period, unless the room has already closed. */

@@ -1,7 +1,7 @@
 import type { Database } from '../db/database';
 import type { Logger } from '../lib/logger';
 import type { Metrics } from '../lib/metrics';
-import { StrokeWriter } from '../services/strokes/writer';
+import { StrokeCommitQueue } from '../services/strokes/commitQueue';
 import { LiveBroadcaster } from './liveBroadcaster';
 import { LiveStrokeRelay } from './liveStrokes';
 import { createNotifier } from './notifier';
@@ -20,6 +20,6 @@ export function createSocketContext({ cluster, db, logger, metrics }: Options) {
   const relay = new LiveStrokeRelay(registry, new LiveBroadcaster(registry, cluster));
   const reconciler = new Reconciler(db, registry, relay);
   const notifier = createNotifier({ cluster, logger, registry, reconciler, relay });
-  const writer = new StrokeWriter(db, metrics);
-  return { cluster, db, logger, metrics, registry, relay, reconciler, notifier, writer };
+  const commitQueue = new StrokeCommitQueue(db, metrics);
+  return { cluster, db, logger, metrics, registry, relay, reconciler, notifier, commitQueue };
 }

@@ -1,7 +1,7 @@
 /** A hand produces about 20 events a second. Events above this rate are delayed, never dropped. */
 const MAX_EVENTS_PER_WINDOW = 500;
 const RATE_WINDOW_MS = 100;
-/** Stroke changes overlap up to this count, so that a long queue shares commits. The writer keeps their order. */
+/** Stroke changes overlap up to this count, so that a long queue shares commits. They are stored in order. */
 const MAX_PENDING_EVENTS = 100;
 /** Above either limit the transport is paused, and TCP's flow control slows the sender. */
 const MAX_QUEUED_EVENTS = 10_000;

@@ -33,7 +33,7 @@ export function attachSocketServer(httpServer: HttpServer, { db, redis, logger, 
     adapter: redis && createShardedAdapter(redis.publisher, redis.subscriber, { channelPrefix: redis.keyPrefix }),
   });
   const context = createSocketContext({ cluster: redis ? io : null, db, logger, metrics });
-  const { registry, reconciler, writer, notifier } = context;
+  const { registry, reconciler, commitQueue, notifier } = context;
 
   io.use((socket, next) => void authenticateSocket(context, socket, next));
   io.on('connection', (socket) => acceptSocket(context, socket));
@@ -49,11 +49,11 @@ export function attachSocketServer(httpServer: HttpServer, { db, redis, logger, 
     isDraining = true;
     clearInterval(reconcileTimer);
     for (const connection of registry.getAllConnections()) connection.inbox.close();
-    await writer.flushQueue();
+    await commitQueue.flushQueue();
     // Acknowledgements are sent by continuations of the commits.
     await waitForImmediate();
     io.engine.close();
-    await Promise.allSettled([writer.flushQueue(), reconciler.reconcileAllConnections()]);
+    await Promise.allSettled([commitQueue.flushQueue(), reconciler.reconcileAllConnections()]);
     await waitForImmediate();
   }
 

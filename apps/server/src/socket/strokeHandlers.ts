@@ -11,7 +11,7 @@ async function storeChange(
   connection: Connection,
   change: StrokeChange,
 ): Promise<StrokeRecord | null> {
-  const { stroke, isChanged } = await context.writer.submitChange(connection, change);
+  const { stroke, isChanged } = await context.commitQueue.submitChange(connection, change);
   if (!stroke || !isChanged) return stroke;
 
   context.metrics.storedChanges.inc();

@@ -8,7 +8,10 @@ import type { ChangeResult, StrokeChange } from './types';
 
 export type ChangeRequest = { session: Session; change: StrokeChange };
 
-/** Applies `requests` in order in one transaction. A refusal is that request's outcome and affects no other. */
+/**
+ * Applies `requests` in order in one transaction. A refusal is that request's outcome and affects no other.
+ * A request whose room is locked by another transaction gets no outcome, and neither do that user's later requests.
+ */
 export function commitChanges<Request extends ChangeRequest>(
   db: Database,
   requests: Request[],
@@ -17,12 +20,15 @@ export function commitChanges<Request extends ChangeRequest>(
   const sessions = requests.map((request) => request.session);
 
   return runTransaction(db, async (tx) => {
-    const rooms = await loadLockedRooms(tx, changes);
+    const { rooms, busyCodes } = await loadLockedRooms(tx, changes);
     const cancellations = await loadCancellations(tx, changes);
     const validTokenHashes = await findValidTokenHashes(tx, sessions);
     const outcomes = new Map<Request, ChangeResult | RequestError>();
+    const blockedUserIds = new Set<string>();
     for (const request of requests) {
       const { session, change } = request;
+      if (busyCodes.has(change.code)) blockedUserIds.add(session.userId);
+      if (blockedUserIds.has(session.userId)) continue;
       try {
         if (!validTokenHashes.has(session.tokenHash)) throw new RequestError('unauthorized');
         outcomes.set(request, applyStrokeChange(rooms.get(change.code), session.userId, change, cancellations));

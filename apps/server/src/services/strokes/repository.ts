@@ -20,10 +20,16 @@ function selectStrokeRecords(tx: Queryable, references: StrokeReference[]): Prom
     .where(isAnyOf(id, ids));
 }
 
-/** Locks the rooms that `references` name, and returns their working copies by code. */
-export async function loadLockedRooms(tx: Queryable, references: StrokeReference[]): Promise<Map<string, LockedRoom>> {
+/**
+ * Locks the rooms that `references` name, and returns their working copies by code. It waits for no lock:
+ * `busyCodes` are the rooms that another transaction holds.
+ */
+export async function loadLockedRooms(
+  tx: Queryable,
+  references: StrokeReference[],
+): Promise<{ rooms: Map<string, LockedRoom>; busyCodes: Set<string> }> {
   const codes = references.map((reference) => reference.code);
-  const roomRows = await lockRooms(tx, codes);
+  const roomRows = await lockRooms(tx, codes, { skipLocked: true });
   // Separate statements, so that they see what the lock's previous holder committed.
   const seatsByCode = groupBy(await selectSeatRecords(tx, codes), (seat) => seat.roomCode);
   const strokesByCode = groupBy(await selectStrokeRecords(tx, references), (stroke) => stroke.roomCode);
@@ -40,7 +46,9 @@ export async function loadLockedRooms(tx: Queryable, references: StrokeReference
       unsavedContents: new Map(),
     });
   }
-  return lockedRooms;
+  // Every room has a seat, which tells a skipped room from one that does not exist.
+  const busyCodes = new Set([...seatsByCode.keys()].filter((code) => !lockedRooms.has(code)));
+  return { rooms: lockedRooms, busyCodes };
 }
 
 function listChangedStrokes(room: LockedRoom) {
