@@ -1,7 +1,10 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { beforeAll, describe, expect, it } from 'vitest';
+import { Redis } from 'ioredis';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { getDatabaseName } from '../../apps/server/src/db/client';
 import { createTestDatabase, type TestDatabase } from '../support/database';
+import { LOOPBACK_ADDRESS } from '../support/ports';
 import { startServerProcess, startTestServer } from '../support/server';
 import { startTcpProxy } from '../support/tcpProxy';
 import { createTestUser } from '../support/users';
@@ -86,6 +89,17 @@ describe.skipIf(!(await checkRedisReachable()))('two servers with Redis', { time
       createTestUser(servers[index % 2].url, host).request('POST', '/rooms/join', { code: 'missing-room-10' }),
     );
     expect(countByStatus(responses)).toEqual({ 404: 10, 429: 4 });
+  });
+
+  it("keeps the client's address out of Redis", async () => {
+    const { host } = await startCluster();
+    const redis = new Redis(REDIS_URL);
+    onTestFinished(() => redis.disconnect());
+    await host.request('POST', '/rooms/join', { code: 'missing-room-10' });
+
+    const keys = (await redis.keys(`halfsies:${getDatabaseName(database.url)}:*`)).join();
+    expect(keys).toContain('address:');
+    expect(keys).not.toContain(LOOPBACK_ADDRESS);
   });
 
   describe.each(['reachable', 'cut'])('with Redis %s', (redisState) => {

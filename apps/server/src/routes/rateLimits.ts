@@ -1,4 +1,4 @@
-import type { RateLimitOptions } from '@fastify/rate-limit';
+import { normalizeIP, type RateLimitOptions } from '@fastify/rate-limit';
 import type { ErrorCode } from '@halfsies/shared';
 import type { FastifyReply } from 'fastify';
 import { RequestError } from '../lib/errors';
@@ -55,6 +55,10 @@ export function createRateLimits(app: App) {
     requests: createAccountLimiter(app, 'rate_limited', { max: 6_000, timeWindow: '1 minute' }),
     createdRooms: createAccountLimiter(app, 'too_many_rooms', { max: 60, timeWindow: '1 hour' }),
     failedJoinsByAccount: createAccountLimiter(app, 'too_many_joins', { max: 10, timeWindow: '10 minutes' }),
-    failedJoinsByAddress: createLimiter(app, 'too_many_joins', { max: 200, timeWindow: '10 minutes' }),
+    failedJoinsByAddress: createLimiter(app, 'too_many_joins', {
+      max: 200,
+      timeWindow: '10 minutes',
+      keyGenerator: (request) => `address:${computeSha256Hex(normalizeIP(request.ip))}`,
+    }),
   };
 }
