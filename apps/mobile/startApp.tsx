@@ -5,7 +5,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot, SplashScreen } from 'expo-router';
 import { ServicesContext, type Services } from '#shared/model';
 
-/** Registers the app. The entry point supplies everything that the app talks to. */
+/** Registers the app. The entry point injects `services`. */
 export function startApp(services: Services): void {
   const routes = require.context('./app');
 
@@ -17,11 +17,8 @@ export function startApp(services: Services): void {
     );
   }
 
-  // By default NetInfo checks reachability against a server of Google's.
-  NetInfo.configure({
-    reachabilityUrl: `${services.serverUrl}/health`,
-    reachabilityTest: (response) => Promise.resolve(response.ok),
-  });
+  // By default NetInfo polls a server of Google's. The socket already tells whether ours is reachable.
+  NetInfo.configure({ reachabilityUrl: `${services.serverUrl}/health`, reachabilityShouldRun: () => false });
   void SplashScreen.preventAutoHideAsync();
   registerRootComponent(App);
 }

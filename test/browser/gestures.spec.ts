@@ -135,3 +135,12 @@ test('rotation keeps the picture and the view', async ({ host }) => {
   await device.expectColor([500, 500], SEEDED_INK);
   await expect(device.getControl('Both')).toBeChecked();
 });
+
+test('a touch that starts in the partner’s half is ignored, with the hint', async ({ host }) => {
+  const device = await host.openCanvas();
+
+  await device.drawLine([1100, 500], [500, 500]);
+
+  await expect(device.getText('Draw in your half')).toBeVisible();
+  await expect(device.getControl('Undo')).toBeDisabled();
+});

@@ -106,3 +106,13 @@ test('the system’s Back leads from a room to Home and keeps the seat', async (
 
   await expect(device.getText('with Ada')).toBeVisible();
 });
+
+test('a seat that was lost while the app was closed is reported on Home', async ({ host, guest, openDevice }) => {
+  const device = await openDevice({ user: guest.user });
+  await expect(device.getText('with Ada')).toBeVisible();
+  await host.user.request('DELETE', `/rooms/${guest.room.code}/members/right`);
+
+  await device.page.reload();
+
+  await expect(device.getText(`You no longer have a seat in ${guest.room.code}`)).toBeVisible();
+});

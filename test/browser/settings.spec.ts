@@ -56,7 +56,19 @@ test('signing out revokes the token', async ({ host, openDevice }) => {
   await device.tapControls('Sign out');
 
   await expect(device.getControl('Continue with Google')).toBeVisible();
-  expect((await host.user.request('GET', '/me')).status).toBe(401);
+  await expect.poll(() => host.user.request('GET', '/me')).toMatchObject({ status: 401 });
+});
+
+test('signing out offline signs out the other tabs too', async ({ host, openDevice, server }) => {
+  const device = await openDevice({ user: host.user });
+  const otherPage = await device.page.context().newPage();
+  await otherPage.goto(server.url);
+  await expect(otherPage.getByLabel('Create room')).toBeVisible();
+  await device.page.context().setOffline(true);
+
+  await device.tapControls('Sign out');
+
+  await expect(otherPage.getByLabel('Continue with Google')).toBeVisible();
 });
 
 test('signing out leaves nothing of the account on the device', async ({ host }) => {

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { openSignInPopup, signInThroughPopup } from './support/session';
+import { openSignInPopup, routeGoogleToProvider, signInThroughPopup } from './support/session';
 
 const FAILURE_MESSAGE = 'Sign-in failed, try again';
 
@@ -73,4 +73,25 @@ test('Sign-in does not download CanvasKit', async ({ openDevice }) => {
   const urls = await device.page.evaluate(() => performance.getEntriesByType('resource').map((entry) => entry.name));
 
   expect(urls.filter((url) => url.endsWith('.wasm'))).toEqual([]);
+});
+
+test('the next user does not join the room that was open when a session ended', async ({ host, server }) => {
+  const device = await host.openCanvas();
+  await routeGoogleToProvider(device.page.context(), server.url);
+  await host.user.request('POST', '/auth/sign-out');
+
+  await signInThroughPopup(device.page, 'Pia');
+
+  await expect(device.getText('No rooms yet')).toBeVisible();
+});
+
+test('an invite that is opened with a lapsed token continues after sign-in', async ({ host, openDevice, server }) => {
+  const user = await server.signIn('Ravi');
+  await user.request('POST', '/auth/sign-out');
+  const device = await openDevice({ user, path: `/room/${host.room.code}` });
+  await routeGoogleToProvider(device.page.context(), server.url);
+
+  await signInThroughPopup(device.page, 'Ravi');
+
+  await expect(device.getText('Ravi (you)')).toBeVisible();
 });

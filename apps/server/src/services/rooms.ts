@@ -1,5 +1,5 @@
 import {
-  FORMER_ARTIST_NAME,
+  getAbsentPartnerName,
   GUEST_ZONE,
   HOST_ZONE,
   MAX_RECENT_ROOMS,
@@ -67,7 +67,7 @@ export async function listRecentRooms(db: Database, userId: string): Promise<Rec
 
   return rows.map(({ zone, partnerName, lastActiveAt, ...room }) => ({
     ...room,
-    partnerName: partnerName ?? (zone === GUEST_ZONE ? FORMER_ARTIST_NAME : null),
+    partnerName: partnerName ?? getAbsentPartnerName(zone),
     lastActiveAt: lastActiveAt.toISOString(),
   }));
 }

@@ -6,7 +6,7 @@ import { StrokeTracer } from './StrokeTracer';
 /** Samples this far apart pass the stabilizer unchanged. */
 const SLOW_INTERVAL_MS = 10_000;
 
-function traceTouch(path, { intervalMs = SLOW_INTERVAL_MS, ending = 'finish' } = {}) {
+function traceTouch(path, { intervalMs = SLOW_INTERVAL_MS, ending = 'finish', bounds = ZONE_RECTS.left } = {}) {
   const strokes = [];
   const beginStroke = (x, y) => {
     const stroke = { points: [[Math.round(x), Math.round(y)]], status: 'drawing' };
@@ -18,7 +18,7 @@ function traceTouch(path, { intervalMs = SLOW_INTERVAL_MS, ending = 'finish' } =
     };
   };
   const samples = path.map(([x, y], index) => ({ x, y, time: index * intervalMs }));
-  const tracer = new StrokeTracer({ bounds: ZONE_RECTS.left, level: 'high', beginStroke }, samples[0]);
+  const tracer = new StrokeTracer({ bounds, level: 'high', beginStroke }, samples[0]);
   samples.slice(1).forEach((sample) => tracer.addSample(sample));
   if (ending === 'finish') tracer.finish(samples.at(-1));
   if (ending === 'cancel') tracer.cancel();
@@ -60,6 +60,12 @@ describe('StrokeTracer', () => {
 
   it('draws nothing for a touch that stays out of bounds', () => {
     expect(traceTouch([[1200, 100], [1500, 900]])).toEqual([]);
+  });
+
+  it('draws nothing while the zone is out of view', () => {
+    const bounds = { x: 1300, y: 0, width: 0, height: 1400 };
+
+    expect(traceTouch([[1400, 100], [1200, 100]], { bounds })).toEqual([]);
   });
 
   it('cancels a stroke after the touch has left the bounds', () => {

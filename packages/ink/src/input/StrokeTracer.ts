@@ -36,9 +36,9 @@ export class StrokeTracer {
     this.traceTo(stabilizeSample(this.position, input, this.options.level));
   }
 
-  /** Ends the line at `lift`, however far the stabilizer lags behind. */
-  finish(lift: Sample): void {
-    this.traceTo(lift, { isLast: true });
+  /** Ends the line at `lastSample`, however far the stabilizer lags behind. */
+  finish(lastSample: Sample): void {
+    this.traceTo(lastSample, { isLast: true });
     this.stroke?.sink?.finish();
   }
 

@@ -21,6 +21,7 @@ type ClippedSegment = { start: Sample; end: Sample; isEntering: boolean; isLeavi
 
 /** Returns the part of a segment that lies inside `rect`, or null if none does. */
 export function clipSegment(from: Sample, to: Sample, rect: Rect): ClippedSegment | null {
+  if (rect.width === 0 || rect.height === 0) return null;
   const [startX, endX] = findOverlap(from.x, to.x, rect.x, rect.x + rect.width);
   const [startY, endY] = findOverlap(from.y, to.y, rect.y, rect.y + rect.height);
   const start = Math.max(0, startX, startY);

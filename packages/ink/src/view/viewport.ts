@@ -35,9 +35,9 @@ function computeFitScale({ width, height }: Size): number {
 
 /** On one axis: centres a canvas that fits the area, and otherwise keeps the area covered. */
 function constrainOffset(offset: number, canvasLength: number, areaStart: number, areaLength: number): number {
-  const slack = areaLength - canvasLength;
-  const fits = Math.round(slack) >= 0;
-  return areaStart + (fits ? slack / 2 : clamp(offset - areaStart, slack - STAGE_PADDING, STAGE_PADDING));
+  const freeLength = areaLength - canvasLength;
+  const fits = Math.round(freeLength) >= 0;
+  return areaStart + (fits ? freeLength / 2 : clamp(offset - areaStart, freeLength - STAGE_PADDING, STAGE_PADDING));
 }
 
 function createTransform(scale: number, center: Point, area: Rect): Transform {

@@ -1,4 +1,4 @@
 export * from './queryClient';
-export { isRetryable } from './sendRequest';
+export { isRetryable, isUnauthorized } from './sendRequest';
 export * from './skiaQuery';
 export * from './useRequest';

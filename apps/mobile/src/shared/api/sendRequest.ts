@@ -8,7 +8,7 @@ const NETWORK_ERROR: ErrorBody = { code: 'network', message: 'Can’t reach Half
 const UNAVAILABLE_ERROR: ErrorBody = { code: 'unavailable', message: ERROR_MESSAGES.unavailable };
 
 /** A failed request. `message` is written for the user; `status` is absent if the API gave no answer. */
-export class RequestError extends Error {
+class RequestError extends Error {
   readonly code: string;
   readonly status: number | undefined;
 
@@ -17,6 +17,10 @@ export class RequestError extends Error {
     this.code = code;
     this.status = status;
   }
+}
+
+export function isUnauthorized(error: unknown): boolean {
+  return error instanceof RequestError && error.code === 'unauthorized';
 }
 
 /** False if the server has refused the request, so that repeating it would fail the same way. */

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { discardSession, useServices, useSessionStore } from '#shared/model';
-import { RequestError, sendRequest, type RequestOptions } from './sendRequest';
+import { isUnauthorized, sendRequest, type RequestOptions } from './sendRequest';
 
 /** Returns a function that calls the API as the signed-in user. A rejected token ends the session. */
 export function useRequest() {
@@ -12,7 +12,7 @@ export function useRequest() {
       try {
         return await sendRequest(serverUrl, token, options);
       } catch (error) {
-        if (token && error instanceof RequestError && error.code === 'unauthorized') discardSession(token);
+        if (token && isUnauthorized(error)) discardSession(token);
         throw error;
       }
     },

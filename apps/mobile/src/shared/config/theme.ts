@@ -24,7 +24,7 @@ export const colors = {
 export type ColorName = keyof typeof colors;
 
 export const MIN_TARGET_SIZE = 44;
-export const MAX_COLUMN_WIDTH = 480;
+const MAX_COLUMN_WIDTH = 480;
 
 /** Large system text is capped in bars and tags, which would otherwise crowd out the canvas. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;

@@ -9,3 +9,6 @@ export const secureStorage: StateStorage = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key),
 };
+
+/** Calls `listener` when another instance of the app changes the storage. A phone runs only one. */
+export const subscribeToSecureStorage: (listener: () => void) => () => void = () => () => {};

@@ -1,7 +1,7 @@
 import type { RealtimeConnection } from '@halfsies/sync';
 import { createRequiredContext } from '#shared/lib';
 
-/** What the app talks to. The entry point supplies it. */
+/** The app's external dependencies, injected by the entry point. */
 export type Services = {
   serverUrl: string;
   /** The origin that serves the web app, for invite links. */

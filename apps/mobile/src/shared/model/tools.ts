@@ -17,7 +17,7 @@ export function toggleEraser(): void {
   selectBrush(brush === 'eraser' ? lastInkBrush : 'eraser');
 }
 
-/** Choosing a color also puts the eraser down, since the next stroke is meant to show that color. */
+/** Also deselects the eraser, since the next stroke is meant to show `color`. */
 export function selectColor(color: string): void {
   const { color: previousColor, recentColors, lastInkBrush } = usePreferencesStore.getState();
   const otherColors = [...new Set([previousColor, ...recentColors])].filter((recent) => recent !== color);

@@ -7,8 +7,8 @@ export function useSignOut() {
   const request = useRequest();
   const clearAccount = useClearAccount();
   return useMutation({
+    // The device is cleared first, so that signing out also works offline. The token then lapses unused.
+    onMutate: clearAccount,
     mutationFn: () => request({ method: 'POST', path: '/auth/sign-out', responseSchema: z.void() }),
-    // Signing out also works offline: the device deletes its token, which then lapses unused.
-    onSettled: clearAccount,
   });
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { subscribeToSecureStorage } from '#shared/lib';
 import { useDeviceStore, useSessionStore } from '#shared/model';
 import { useSignInStore } from './signIn';
 
@@ -10,6 +11,9 @@ export function useStoredSession(): boolean {
     const stores = [useSessionStore, useSignInStore, useDeviceStore];
     void Promise.all(stores.map(async (store) => store.persist.rehydrate())).then(() => setIsRestored(true));
   }, []);
+
+  // A sign-in or sign-out in one browser tab applies to all of them.
+  useEffect(() => subscribeToSecureStorage(() => void useSessionStore.persist.rehydrate()), []);
 
   return isRestored;
 }

@@ -9,7 +9,7 @@ function createRouter() {
     finish: () => outcomes.push('finished'),
     cancel: () => outcomes.push('cancelled'),
   });
-  return { router: new TouchRouter({ beginAction, moveView, settleView: () => {} }), outcomes, moveView };
+  return { router: new TouchRouter({ beginAction, moveView, endViewGesture: () => {} }), outcomes, moveView };
 }
 
 function drawDeliberateLine(router) {

@@ -8,7 +8,7 @@ export type TouchAction = { move(point: Point): void; finish(point: Point): void
 type Handlers = {
   beginAction(point: Point): TouchAction | null;
   moveView(step: ViewStep): void;
-  settleView(): void;
+  endViewGesture(): void;
 };
 
 type ActiveTouch = {
@@ -16,12 +16,12 @@ type ActiveTouch = {
   touch: Touch;
   isStylus: boolean;
   startTime: number;
-  travel: number;
+  pathLength: number;
 };
 
-/** A touch that is interrupted after this much time and travel was a deliberate line, which is kept. */
+/** A touch that is interrupted after this much time and distance was a deliberate line, which is kept. */
 const MIN_DELIBERATE_DURATION_MS = 250;
-const MIN_DELIBERATE_TRAVEL = 24;
+const MIN_DELIBERATE_PATH_LENGTH = 24;
 
 function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
@@ -47,7 +47,7 @@ export class TouchRouter {
     this.touches.set(touch.id, touch);
     if (this.touches.size > 1) return;
     const action = this.handlers.beginAction(touch);
-    this.active = { action, touch, isStylus, startTime: performance.now(), travel: 0 };
+    this.active = { action, touch, isStylus, startTime: performance.now(), pathLength: 0 };
   }
 
   /** A touch's type is reported only for the first of a gesture; a later stylus is recognised once it moves. */
@@ -63,7 +63,7 @@ export class TouchRouter {
 
     if (this.active) {
       this.active.touch = touch;
-      this.active.travel += measureDistance(previous, touch);
+      this.active.pathLength += measureDistance(previous, touch);
       this.active.action?.move(touch);
       return;
     }
@@ -80,7 +80,7 @@ export class TouchRouter {
     if (!this.touches.delete(touch.id)) return;
     this.active?.action?.finish(touch);
     this.active = null;
-    this.handlers.settleView();
+    this.handlers.endViewGesture();
   }
 
   /** The system took the touches over. Android also cancels a palm alone, while the stylus goes on. */
@@ -88,14 +88,15 @@ export class TouchRouter {
     for (const id of touchIds) {
       if (this.touches.delete(id)) this.interruptAction();
     }
-    this.handlers.settleView();
+    this.handlers.endViewGesture();
   }
 
   private interruptAction(): void {
     if (!this.active) return;
-    const { action, touch, startTime, travel } = this.active;
+    const { action, touch, startTime, pathLength } = this.active;
     this.active = null;
-    const isDeliberate = performance.now() - startTime >= MIN_DELIBERATE_DURATION_MS && travel >= MIN_DELIBERATE_TRAVEL;
+    const isDeliberate =
+      performance.now() - startTime >= MIN_DELIBERATE_DURATION_MS && pathLength >= MIN_DELIBERATE_PATH_LENGTH;
     if (isDeliberate) action?.finish(touch);
     else action?.cancel();
   }

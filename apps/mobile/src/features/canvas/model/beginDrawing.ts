@@ -14,10 +14,10 @@ import type { TouchAction } from '../lib/TouchRouter';
 import { showZoneHint } from './zoneHint';
 
 /** A resting finger sends no events. After this long its position is fed in again, so that the line catches up. */
-const REST_THRESHOLD_MS = 28;
+const IDLE_THRESHOLD_MS = 28;
 
 /** Draws with the current brush, in the visible part of the user's own zone. */
-export function beginDrawing(session: RoomSession, zone: Zone, viewport: Viewport, start: Point): TouchAction {
+export function beginDrawing(session: RoomSession, zone: Zone, getViewport: () => Viewport, start: Point): TouchAction {
   const { brush, color, size, stabilizer } = usePreferencesStore.getState();
   const style = { brush, color, size, opacity: getBrushOpacity(brush) };
   let hasShownHint = false;
@@ -28,13 +28,13 @@ export function beginDrawing(session: RoomSession, zone: Zone, viewport: Viewpor
   }
 
   function createSample(point: Point) {
-    return { ...toCanvasPoint(point, viewport.transform), time: performance.now() };
+    return { ...toCanvasPoint(point, getViewport().transform), time: performance.now() };
   }
 
   let input = createSample(start);
   const tracer = new StrokeTracer(
     {
-      bounds: intersectRects(ZONE_RECTS[zone], viewport.visibleRect),
+      bounds: intersectRects(ZONE_RECTS[zone], getViewport().visibleRect),
       level: stabilizer,
       beginStroke: (x, y) => session.beginStroke(style, x, y),
     },
@@ -44,7 +44,7 @@ export function beginDrawing(session: RoomSession, zone: Zone, viewport: Viewpor
   let frameId = requestAnimationFrame(catchUpWithInput);
   function catchUpWithInput(): void {
     const time = performance.now();
-    if (time - input.time > REST_THRESHOLD_MS) tracer.addSample({ ...input, time });
+    if (time - input.time > IDLE_THRESHOLD_MS) tracer.addSample({ ...input, time });
     frameId = requestAnimationFrame(catchUpWithInput);
   }
 

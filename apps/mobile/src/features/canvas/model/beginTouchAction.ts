@@ -1,12 +1,16 @@
 import { containsPoint, toCanvasPoint, type Point, type Scene, type Transform } from '@halfsies/ink';
-import { CANVAS_RECT } from '@halfsies/shared';
+import { CANVAS_RECT, getOppositeZone, ZONE_RECTS } from '@halfsies/shared';
 import type { RoomSession } from '@halfsies/sync';
 import { selectColor, setEyedropperActive, useEyedropperStore } from '#shared/model';
 import type { TouchAction } from '../lib/TouchRouter';
 import { beginDrawing } from './beginDrawing';
 import type { ViewportStore } from './viewportStore';
+import { showZoneHint } from './zoneHint';
 
-export type StageModel = { session: RoomSession; viewportStore: ViewportStore; getColorAt: Scene['getColorAt'] };
+/** Long enough for the second finger of a pinch to land. */
+const HINT_DELAY_MS = 200;
+
+type StageModel = { session: RoomSession; viewportStore: ViewportStore; getColorAt: Scene['getColorAt'] };
 
 function beginOverviewDrag({ viewportStore }: StageModel, overview: Transform): TouchAction {
   const move = (point: Point) => viewportStore.getState().centerView(toCanvasPoint(point, overview));
@@ -31,10 +35,15 @@ function beginColorPick({ getColorAt }: StageModel, transform: Transform, start:
   };
 }
 
+function beginIgnoredTouch(): TouchAction {
+  const timer = setTimeout(showZoneHint, HINT_DELAY_MS);
+  return { move: () => {}, finish: () => {}, cancel: () => clearTimeout(timer) };
+}
+
 /** Chooses what a single touch at `point` does. */
 export function beginTouchAction(model: StageModel, point: Point): TouchAction | null {
-  const { viewport } = model.viewportStore.getState();
-  const { split, transform } = viewport;
+  const getViewport = () => model.viewportStore.getState().viewport;
+  const { split, transform } = getViewport();
   if (split && !containsPoint(split.drawingArea, point)) {
     const isOnOverview = containsPoint(CANVAS_RECT, toCanvasPoint(point, split.overview));
     return isOnOverview ? beginOverviewDrag(model, split.overview) : null;
@@ -42,5 +51,7 @@ export function beginTouchAction(model: StageModel, point: Point): TouchAction |
   if (useEyedropperStore.getState().isActive) return beginColorPick(model, transform, point);
 
   const { room } = model.session.state.getState();
-  return room && room.status !== 'closed' ? beginDrawing(model.session, room.zone, viewport, point) : null;
+  if (!room || room.status === 'closed') return null;
+  const isInPartnerZone = containsPoint(ZONE_RECTS[getOppositeZone(room.zone)], toCanvasPoint(point, transform));
+  return isInPartnerZone ? beginIgnoredTouch() : beginDrawing(model.session, room.zone, getViewport, point);
 }

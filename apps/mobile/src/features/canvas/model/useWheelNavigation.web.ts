@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import type { UseWheelNavigation } from './useWheelNavigation';
 import { useViewportStore } from './viewportStore';
 
-const SETTLE_DELAY_MS = 150;
+const GESTURE_END_DELAY_MS = 150;
 const ZOOM_PER_WHEEL_PIXEL = 0.01;
 
 /** One notch of a mouse wheel reports about 100 pixels; a trackpad pinch reports a few. */
@@ -19,8 +19,8 @@ export const useWheelNavigation: UseWheelNavigation = (target) => {
   useEffect(() => {
     const element = target.current as HTMLElement | null;
     if (!element) return;
-    const { moveView, settleView } = viewportStore.getState();
-    let settleTimer: ReturnType<typeof setTimeout> | undefined;
+    const { moveView, endViewGesture } = viewportStore.getState();
+    let gestureEndTimer: ReturnType<typeof setTimeout> | undefined;
     let startedOnWholeCanvas = false;
 
     const handleWheel = (event: WheelEvent) => {
@@ -36,8 +36,8 @@ export const useWheelNavigation: UseWheelNavigation = (target) => {
       } else {
         moveView({ from, to: { x: from.x - event.deltaX, y: from.y - event.deltaY }, zoomFactor: 1 });
       }
-      clearTimeout(settleTimer);
-      settleTimer = setTimeout(settleView, SETTLE_DELAY_MS);
+      clearTimeout(gestureEndTimer);
+      gestureEndTimer = setTimeout(endViewGesture, GESTURE_END_DELAY_MS);
     };
 
     element.addEventListener('wheel', handleWheel, { passive: false });

@@ -22,7 +22,7 @@ type ViewportState = {
   showPreset: (preset: ViewPreset) => void;
   moveView: (step: ViewStep) => void;
   centerView: (center: Point) => void;
-  settleView: () => void;
+  endViewGesture: () => void;
 };
 
 export type ViewportStore = StoreApi<ViewportState>;
@@ -40,7 +40,7 @@ export function createViewportStore(zone: Zone, initialStage: Size): ViewportSto
       set(({ stage, viewport }) => deriveState(stage, applyViewStep(stage, viewport.transform, step), true)),
     centerView: (center) =>
       set(({ stage, viewport }) => deriveState(stage, { scale: viewport.transform.scale, center }, true)),
-    settleView: () => set({ isMoving: false }),
+    endViewGesture: () => set({ isMoving: false }),
   }));
 }
 

@@ -18,11 +18,11 @@ export function createColorDraft(hex: string): ColorDraft {
   return { hex, hsl: { h, s, l }, text: hex, error: undefined };
 }
 
-export function setDraftHsl(hsl: Hsl): ColorDraft {
+export function createDraftFromHsl(hsl: Hsl): ColorDraft {
   return { ...createColorDraft(colord(hsl).toHex().toUpperCase()), hsl };
 }
 
-export function setDraftText(draft: ColorDraft, text: string): ColorDraft {
+export function createDraftFromText(draft: ColorDraft, text: string): ColorDraft {
   const result = hexColorInputSchema.safeParse(text);
   if (result.success) return { ...createColorDraft(result.data), text };
   return { ...draft, text, error: result.error.issues[0]?.message };

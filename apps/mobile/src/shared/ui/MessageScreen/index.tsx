@@ -6,7 +6,7 @@ import { Screen } from '../Screen';
 
 type Props = { title: string; description?: string; onRetry?: () => void; onGoHome?: () => void };
 
-/** A dead end, with the ways out of it. */
+/** A full-screen error, with Home and optionally Retry. */
 export function MessageScreen({ title, description, onRetry, onGoHome = navigateHome }: Props) {
   return (
     <Screen>

@@ -4,11 +4,13 @@ import { useNoticeStore, type NoticeTone } from '#shared/model';
 import { Frame } from '../Frame';
 import { useAnnouncement } from '../useAnnouncement';
 
+type Props = { showsErrorsOnly?: boolean };
+
 const BORDER_COLORS: Record<NoticeTone, ColorName> = { info: 'mint', hint: 'amber', error: 'red' };
 
 /** Floats above every screen, clear of the toolbar, and lets touches through. */
-export function NoticeLayer() {
-  const notice = useNoticeStore((state) => state.notice);
+export function NoticeLayer({ showsErrorsOnly = false }: Props) {
+  const notice = useNoticeStore((state) => (showsErrorsOnly && state.notice?.tone !== 'error' ? null : state.notice));
   useAnnouncement(notice?.message);
   return (
     <View

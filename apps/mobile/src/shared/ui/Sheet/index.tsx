@@ -6,6 +6,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from '
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '#shared/config';
 import { IconButton } from '../IconButton';
+import { NoticeLayer } from '../NoticeLayer';
 import { useViewSx } from '../useViewSx';
 
 type Props = {
@@ -70,6 +71,8 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             <View sx={{ paddingX: 'md', paddingTop: 'xs', paddingBottom: insets.bottom + 12 }}>{footer}</View>
           </Animated.View>
         </KeyboardAvoidingView>
+        {/* The modal covers the app's own layer. */}
+        <NoticeLayer showsErrorsOnly />
       </GestureHandlerRootView>
     </Modal>
   );

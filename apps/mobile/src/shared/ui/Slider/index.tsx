@@ -26,8 +26,8 @@ const DRAG_ACTIVATION_DISTANCE = 4;
 export function Slider({ label, min, max, value, onChange, track }: Props) {
   const ref = useRef<NativeView>(null);
   const [width, setWidth] = useState(0);
-  const travel = Math.max(width - THUMB_WIDTH, 1);
-  const thumbLeft = ((value - min) / (max - min)) * travel;
+  const trackLength = Math.max(width - THUMB_WIDTH, 1);
+  const thumbLeft = ((value - min) / (max - min)) * trackLength;
 
   function changeValue(requested: number): void {
     const next = clamp(Math.round(requested), min, max);
@@ -35,7 +35,7 @@ export function Slider({ label, min, max, value, onChange, track }: Props) {
   }
 
   function moveThumb({ x }: { x: number }): void {
-    changeValue(min + ((x - THUMB_WIDTH / 2) / travel) * (max - min));
+    changeValue(min + ((x - THUMB_WIDTH / 2) / trackLength) * (max - min));
   }
 
   const increment = () => changeValue(value + 1);

@@ -6,9 +6,7 @@ import { AccountProvider } from '../AccountProvider';
 
 type Props = { children: ReactNode };
 
-function SignInRedirect({ linkedCode }: { linkedCode: string | undefined }) {
-  const pathname = usePathname();
-  const [inviteCode] = useState(() => parseRoomCode(linkedCode ?? pathname));
+function SignInRedirect({ inviteCode }: { inviteCode: string | null }) {
   useFocusEffect(
     useCallback(() => {
       if (inviteCode) useDeviceStore.setState({ pendingInviteCode: inviteCode });
@@ -24,8 +22,10 @@ export function SessionGuard({ children }: Props) {
   const session = useSessionStore((state) => state.session);
   // When a link starts the app on Android, only the parameters hold its code: the pathname is still "/".
   const { code } = useLocalSearchParams<{ code?: string }>();
-  const [linkedCode] = useState(session ? undefined : code);
-  if (!session) return <SignInRedirect linkedCode={linkedCode} />;
+  const pathname = usePathname();
+  // A room that is open when a session ends is no invite: the next user may be someone else.
+  const [inviteCode] = useState(() => (session ? null : parseRoomCode(code ?? pathname)));
+  if (!session) return <SignInRedirect inviteCode={inviteCode} />;
   return (
     <AccountProvider key={session.token} userId={session.user.id} token={session.token}>
       {children}

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { selectColor, setEyedropperActive, usePreferencesStore } from '#shared/model';
 import { Button, ErrorText, Frame, Sheet, TextField } from '#shared/ui';
 import { CURATED_COLORS } from '../../config/palettes';
-import { createColorDraft, setDraftHsl, setDraftText } from '../../model/colorDraft';
+import { createColorDraft, createDraftFromHsl, createDraftFromText } from '../../model/colorDraft';
 import { ColorTabs, type ColorTab } from '../ColorTabs';
 import { HslSliders } from '../HslSliders';
 import { RecentColors } from '../RecentColors';
@@ -49,7 +49,7 @@ export function ColorSheet({ onClose }: Props) {
           isInvalid={!isValid}
           autoCapitalize="characters"
           enterKeyHint="done"
-          onChangeText={(text) => setDraft(setDraftText(draft, text))}
+          onChangeText={(text) => setDraft(createDraftFromText(draft, text))}
           onSubmitEditing={applyDraft}
         />
         <Button label="Apply" isDisabled={!isValid} onPress={applyDraft} />
@@ -64,7 +64,7 @@ export function ColorSheet({ onClose }: Props) {
       <View sx={{ minHeight: 192, justifyContent: 'space-evenly' }}>
         {tab === 'Curated' && <SwatchGrid colors={CURATED_COLORS} columnCount={5} onApply={applyColor} />}
         {tab === 'Themes' && <ThemePalettes onApply={applyColor} />}
-        {tab === 'Wheel' && <HslSliders hsl={draft.hsl} onChange={(hsl) => setDraft(setDraftHsl(hsl))} />}
+        {tab === 'Wheel' && <HslSliders hsl={draft.hsl} onChange={(hsl) => setDraft(createDraftFromHsl(hsl))} />}
       </View>
       <RecentColors onApply={applyColor} onStartEyedropper={startEyedropper} />
       <SavedColors colorToSave={isValid ? draft.hex : null} onApply={applyColor} />

@@ -39,6 +39,7 @@ export function JoinForm() {
           placeholder="blue-owl-17"
           value={text}
           isInvalid={isMalformed}
+          readOnly={seatRequest.isPending}
           autoCapitalize="none"
           spellCheck={false}
           enterKeyHint="go"

@@ -22,8 +22,9 @@ export function RoomProvider({ session, seatFailure, children }: Props) {
   }, [account, session, room, error]);
 
   if (openRoom && !error) return <OpenRoomContext value={openRoom}>{children}</OpenRoomContext>;
-  if (seatFailure && (error || isOffline))
+  if (seatFailure && (error ? error.code === 'not_a_member' : isOffline)) {
     return <MessageScreen title={seatFailure.message} onRetry={seatFailure.retry} />;
+  }
   if (error) return <MessageScreen title={error.message} />;
   if (!isHydrated || !isOffline) return <LoadingScreen message="Opening the room…" />;
   return (
