@@ -1,8 +1,9 @@
 import { once } from 'node:events';
 import { connect } from 'node:net';
-import { Redis } from 'ioredis';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { getDatabaseName } from '../../apps/server/src/db/client';
+import { createLogger } from '../../apps/server/src/lib/logger';
+import { connectRedis } from '../../apps/server/src/lib/redis';
 import { createTestDatabase, type TestDatabase } from '../support/database';
 import { LOOPBACK_ADDRESS } from '../support/ports';
 import { startServerProcess, startTestServer } from '../support/server';
@@ -93,11 +94,11 @@ describe.skipIf(!(await checkRedisReachable()))('two servers with Redis', { time
 
   it("keeps the client's address out of Redis", async () => {
     const { host } = await startCluster();
-    const redis = new Redis(REDIS_URL);
-    onTestFinished(() => redis.disconnect());
+    const { publisher, subscriber } = await connectRedis(REDIS_URL, '', createLogger('silent'));
+    onTestFinished(() => [publisher, subscriber].forEach((client) => client.disconnect()));
     await host.request('POST', '/rooms/join', { code: 'missing-room-10' });
 
-    const keys = (await redis.keys(`halfsies:${getDatabaseName(database.url)}:*`)).join();
+    const keys = (await publisher.keys(`halfsies:${getDatabaseName(database.url)}:*`)).join();
     expect(keys).toContain('address:');
     expect(keys).not.toContain(LOOPBACK_ADDRESS);
   });

@@ -121,6 +121,7 @@ describe('HTTP routes', () => {
     ['DELETE', '/rooms/CODE/members/VALUE'],
     ['GET', '/rooms/VALUE/strokes'],
     ['GET', '/rooms/CODE/strokes?after=VALUE'],
+    ['GET', '/rooms/CODE/strokes?limit=VALUE'],
   ])('refuses generated parameters of %s %s', async (method, template) => {
     const fixture = await createActiveRoom(server);
     const values = fc.oneof(

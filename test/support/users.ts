@@ -40,7 +40,7 @@ export function createTestUser(
   /** Returns the room's strokes in paint order. */
   async function fetchAllStrokes(code: string): Promise<Stroke[]> {
     const strokesById = new Map<string, Stroke>();
-    let page: StrokePage = { strokes: [], rev: 0, more: true };
+    let page: Pick<StrokePage, 'strokes' | 'rev' | 'more'> = { strokes: [], rev: 0, more: true };
     while (page.more) {
       page = await fetchStrokePage(code, page.rev);
       for (const stroke of page.strokes) strokesById.set(stroke.id, stroke);

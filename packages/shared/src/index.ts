@@ -8,5 +8,6 @@ export * from './roomCode';
 export * from './schemas/account';
 export * from './schemas/room';
 export * from './schemas/stroke';
+export * from './strokeContent';
 export * from './zones';
 export { revSchema, roomCodeSchema, zoneSchema } from './schemas/common';

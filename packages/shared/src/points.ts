@@ -1,5 +1,5 @@
 import { clamp } from './clamp';
-import { ZONE_RECTS, type Zone } from './zones';
+import { ZONE_RECTS, type Rect, type Zone } from './zones';
 
 /**
  * Delta-encoded integers: `x, y, t` of the first point, then `dx, dy, dt` for each further point.
@@ -49,20 +49,24 @@ export class PointEncoder {
     this.lastTime = time;
   }
 
+  /** Also clamps `time`, so that every delta is a 32-bit integer. */
+  appendClampedPoint(x: number, y: number, time: number, rect: Rect): void {
+    this.appendPoint(
+      clamp(x, rect.x, rect.x + rect.width - 1),
+      clamp(y, rect.y, rect.y + rect.height - 1),
+      clamp(time, 0, MAX_POINT_TIME_MS),
+    );
+  }
+
   /** Appends a separately encoded run of points, such as a `stroke:points` batch. */
   appendBatch(batch: EncodedPoints): void {
     forEachPoint(batch, (x, y, time) => this.appendPoint(x, y, time));
   }
 }
 
-/** Also clamps the times, so that every delta of the result, and of results joined together, is a 32-bit integer. */
 export function clampPointsToZone(points: EncodedPoints, zone: Zone): number[] {
   const rect = ZONE_RECTS[zone];
-  const maxX = rect.x + rect.width - 1;
-  const maxY = rect.y + rect.height - 1;
   const encoder = new PointEncoder();
-  forEachPoint(points, (x, y, time) =>
-    encoder.appendPoint(clamp(x, rect.x, maxX), clamp(y, rect.y, maxY), clamp(time, 0, MAX_POINT_TIME_MS)),
-  );
+  forEachPoint(points, (x, y, time) => encoder.appendClampedPoint(x, y, time, rect));
   return encoder.points;
 }

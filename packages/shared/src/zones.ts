@@ -1,4 +1,4 @@
-import { CANVAS_HEIGHT, CANVAS_WIDTH, ZONE_WIDTH, type ZONES } from './constants';
+import { CANVAS_HEIGHT, CANVAS_WIDTH, FORMER_ARTIST_NAME, ZONE_WIDTH, type ZONES } from './constants';
 
 export type Zone = (typeof ZONES)[number];
 export type Rect = Readonly<{ x: number; y: number; width: number; height: number }>;
@@ -15,4 +15,9 @@ export const ZONE_RECTS: Readonly<Record<Zone, Rect>> = {
 
 export function getOppositeZone(zone: Zone): Zone {
   return zone === 'left' ? 'right' : 'left';
+}
+
+/** The `partnerName` of a member who is alone in `ownZone`: a guest's seat can be taken again, but the host's cannot. */
+export function getAbsentPartnerName(ownZone: Zone): string | null {
+  return ownZone === HOST_ZONE ? null : FORMER_ARTIST_NAME;
 }

@@ -1,4 +1,4 @@
-import { ERROR_MESSAGES, type ErrorCode } from '@halfsies/shared';
+import type { ErrorCode } from '@halfsies/shared';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { createPayloadError, RequestError } from '../lib/errors';
 
@@ -29,7 +29,7 @@ const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
 function convertToRequestError(error: FastifyError): RequestError {
   if (error instanceof RequestError) return error;
   const [issue] = error.validation ?? [];
-  if (issue?.message === ERROR_MESSAGES.invalid_room_code) return new RequestError('invalid_room_code');
+  if (issue?.instancePath === '/code') return new RequestError('invalid_room_code');
   if (issue) return createPayloadError(issue.instancePath.slice(1), issue.message ?? issue.keyword);
   if (error.statusCode === 413) return new RequestError('payload_too_large');
   if (error.statusCode !== undefined && error.statusCode < 500) return createPayloadError('request', error.message);

@@ -1,4 +1,4 @@
-import type { DeviceEventResults } from '@halfsies/shared';
+import { pickStrokeContent, type DeviceEventResults } from '@halfsies/shared';
 import type { StrokeChange, StrokeRecord } from '../services/strokes/types';
 import { getRoomChannel, getSeatChannel } from './channels';
 import type { Connection } from './connection';
@@ -34,8 +34,7 @@ export function broadcastChange(
     return;
   }
 
-  const { zone, brush, color, size, opacity, seed, points } = change;
-  const stroke = { code, id, zone, brush, color, size, opacity, seed, points, ...getStoredFields(record) };
+  const stroke = { code, ...pickStrokeContent(change), ...getStoredFields(record) };
   const seatChannel = getSeatChannel(record.seatId);
   author.socket
     .to(roomChannel)

@@ -2,6 +2,7 @@ import {
   clampPointsToZone,
   countPoints,
   MAX_POINTS_PER_STROKE,
+  pickStrokeContent,
   PointEncoder,
   type Draft,
   type PointBatch,
@@ -40,14 +41,11 @@ export class LiveStrokeRelay {
       this.broadcastCancel(connection, oldestStroke.header);
     }
 
-    const { code, id, zone, brush, color, size, opacity, seed, points } = draft;
-    const stroke: LiveStroke = {
-      header: { code, id, zone, brush, color, size, opacity, seed },
-      encoder: new PointEncoder(),
-    };
-    stroke.encoder.appendBatch(clampPointsToZone(points, zone));
-    liveStrokes.set(id, stroke);
-    this.broadcaster.emitToOthers(connection, code, 'stroke:start', convertToDraft(stroke));
+    const { points, ...header } = pickStrokeContent(draft);
+    const stroke: LiveStroke = { header: { code: draft.code, ...header }, encoder: new PointEncoder() };
+    stroke.encoder.appendBatch(clampPointsToZone(points, draft.zone));
+    liveStrokes.set(draft.id, stroke);
+    this.broadcaster.emitToOthers(connection, draft.code, 'stroke:start', convertToDraft(stroke));
   }
 
   appendPoints(connection: Connection, { id, from, points }: PointBatch): void {

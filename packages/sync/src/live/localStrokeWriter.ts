@@ -1,7 +1,7 @@
 import { clamp, MAX_POINTS_PER_STROKE, ZONE_RECTS, type Draft, type Room, type StrokeStyle } from '@halfsies/shared';
 import type { Outbox } from '../outbox/outbox';
 import type { LiveStroke, StrokeWriter } from '../types';
-import { GrowingStroke } from './growingStroke';
+import { LiveStrokeBuffer } from './liveStrokeBuffer';
 import { normalizeStyle } from './normalizeStyle';
 import { StrokeStream, type StrokeStreamOptions } from './strokeStream';
 
@@ -32,7 +32,7 @@ export function createStrokeWriter(room: Room, style: StrokeStyle, options: Stro
 
   function createStroke() {
     const seed = Math.floor(Math.random() * MAX_INT32);
-    const stroke = new GrowingStroke({ ...normalizeStyle(style), id: options.createUuid(), zone, seed });
+    const stroke = new LiveStrokeBuffer({ ...normalizeStyle(style), id: options.createUuid(), zone, seed });
     const draft: Draft = { ...stroke.content, code, seat };
     return { stroke, draft, stream: new StrokeStream(draft, options) };
   }
@@ -42,11 +42,8 @@ export function createStrokeWriter(room: Room, style: StrokeStyle, options: Stro
     if (current.stroke.pointCount === MAX_POINTS_PER_STROKE) continueInNewStroke(current.stroke);
 
     const { stroke, draft, stream } = current;
-    stroke.appendPoint(
-      clamp(Math.round(x), rect.x, rect.x + rect.width - 1),
-      clamp(Math.round(y), rect.y, rect.y + rect.height - 1),
-      Number.isFinite(time) ? clamp(Math.round(time - timeOffset), stroke.lastTime, MAX_INT32) : stroke.lastTime,
-    );
+    const strokeTime = Number.isFinite(time) ? Math.round(time - timeOffset) : 0;
+    stroke.appendClampedPoint(Math.round(x), Math.round(y), Math.max(strokeTime, stroke.lastTime), rect);
     if (stroke.pointCount === 1) {
       stream.start();
       options.onStrokeChange(draft.id);
@@ -56,7 +53,7 @@ export function createStrokeWriter(room: Room, style: StrokeStyle, options: Stro
     }
   }
 
-  function continueInNewStroke({ lastX, lastY, lastTime }: GrowingStroke): void {
+  function continueInNewStroke({ lastX, lastY, lastTime }: LiveStrokeBuffer): void {
     finish();
     current = createStroke();
     timeOffset += lastTime;

@@ -8,7 +8,7 @@ import {
 } from '@halfsies/shared';
 import { Timer } from '../timer';
 import type { LiveStroke } from '../types';
-import { GrowingStroke } from './growingStroke';
+import { LiveStrokeBuffer } from './liveStrokeBuffer';
 
 /** The server repeats a live stroke's start just after it acknowledges a join. Waiting for that avoids a flicker. */
 const EXPIRY_DELAY_MS = 500;
@@ -24,7 +24,7 @@ type Options = {
 };
 
 type RemoteStroke = {
-  stroke: GrowingStroke;
+  stroke: LiveStrokeBuffer;
   /** The rev of the part that the server had stored when the author resumed the stroke on a new connection. */
   storedRev: number | undefined;
   /** Stalls or expires the stroke, unless a batch restarts it first. */
@@ -45,7 +45,7 @@ export class RemoteStrokes {
   /** Replaces a live stroke with the same id: a start is repeated, with all points so far, after a reconnect. */
   startStroke(content: StrokeContent, storedRev: number | undefined): void {
     if (this.options.isLocal(content.id)) return;
-    const remote = { stroke: new GrowingStroke(content), storedRev, timer: new Timer(), isStale: false };
+    const remote = { stroke: new LiveStrokeBuffer(content), storedRev, timer: new Timer(), isStale: false };
     remote.stroke.appendBatch(content.points);
     const previous = this.remoteStrokes.get(content.id)?.stroke;
     if (previous?.pointCount === remote.stroke.pointCount) remote.stroke.isStalled = previous.isStalled;

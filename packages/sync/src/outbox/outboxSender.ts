@@ -25,7 +25,6 @@ type SendWindow = {
   /** The strokes whose `stroke:start` has been sent, and whose end or cancel has not. */
   liveStrokeIds: Set<string>;
   isOpen: boolean;
-  lastRequest?: Promise<unknown>;
 };
 
 /** Records an acknowledgement. The entry stays in the outbox until the promise resolves. */
@@ -110,12 +109,8 @@ export class OutboxSender {
     sendWindow.entries.add(entry);
     sendWindow.pointCount += pointCount;
 
-    // The server may acknowledge the changes of one commit in any order, so each waits for the one before it.
-    const request = Promise.all([this.connection.sendRequest(name, payload), sendWindow.lastRequest]).then(
-      ([own]) => own,
-    );
-    sendWindow.lastRequest = request;
-    const acknowledgement = await request.catch(() => null);
+    // The server acknowledges in the order sent, so the entries also complete in order.
+    const acknowledgement = await this.connection.sendRequest(name, payload).catch(() => null);
     if (!acknowledgement) {
       // The transport has failed. No later entry may overtake this one on it.
       sendWindow.isOpen = false;

@@ -76,7 +76,11 @@ export async function saveLockedRooms(tx: Queryable, lockedRooms: Iterable<Locke
         room_code, id, seat_id, zone, brush, color, size, opacity,
         seed, points, point_count, is_partial, status, seq,
         paint_order, rev, created_at)
-      select * from changed where points is not null
+      select
+        "roomCode", id, "seatId", zone, brush, color, size, opacity,
+        seed, points, "pointCount", "isPartial", status, seq,
+        "order", rev, "createdAt"
+      from changed where points is not null
       on conflict (room_code, id) do update
       set brush = excluded.brush, color = excluded.color, size = excluded.size, opacity = excluded.opacity,
         seed = excluded.seed, points = excluded.points, point_count = excluded.point_count,

@@ -1,4 +1,4 @@
-import { FORMER_ARTIST_NAME, HOST_ZONE, type RecentRoom, type Room } from '@halfsies/shared';
+import { getAbsentPartnerName, type RecentRoom, type Room } from '@halfsies/shared';
 import { findPartner } from '#shared/lib';
 import { updatePreferences, usePreferencesStore, type Account } from '#shared/model';
 import { deleteThumbnail } from './thumbnailStorage';
@@ -10,7 +10,7 @@ function listOtherRooms(code: string): RecentRoom[] {
 /** Moves the room to the top of the list without waiting for the server, which may be out of reach. */
 export function recordRoomVisit(room: Room): void {
   const { code, status, rev } = room;
-  const partnerName = findPartner(room)?.displayName ?? (room.zone === HOST_ZONE ? null : FORMER_ARTIST_NAME);
+  const partnerName = findPartner(room)?.displayName ?? getAbsentPartnerName(room.zone);
   const entry = { code, status, rev, partnerName, lastActiveAt: new Date().toISOString() };
   updatePreferences({ recentRooms: [entry, ...listOtherRooms(code)] });
 }
