@@ -7,6 +7,8 @@ function createMetroConfig(projectRoot) {
   transformer.babelTransformerPath = require.resolve('react-native-svg-transformer/expo');
   resolver.assetExts = [...resolver.assetExts.filter((extension) => extension !== 'svg'), 'wasm', 'woff2'];
   resolver.sourceExts = [...resolver.sourceExts, 'svg'];
+  // Expo inlines these settings, and Metro would reuse modules that were built with their previous values.
+  config.cacheVersion += [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join('');
   return config;
 }
 
