@@ -1,4 +1,4 @@
-import { clamp, MAX_POINTS_PER_STROKE, ZONE_RECTS, type Draft, type Room, type StrokeStyle } from '@halfsies/shared';
+import { MAX_POINTS_PER_STROKE, ZONE_RECTS, type Draft, type Room, type StrokeStyle } from '@halfsies/shared';
 import type { Outbox } from '../outbox/outbox';
 import type { LiveStroke, StrokeWriter } from '../types';
 import { LiveStrokeBuffer } from './liveStrokeBuffer';
