@@ -126,6 +126,18 @@ test('loadStrokes returns stored and unsent strokes while offline', async () => 
   expect(strokes.left.map(({ id }) => id)).toEqual([storedId, unsentId]);
 });
 
+test('loadStrokes continues with smaller pages after a failure', async () => {
+  const { server, host, guest } = await startMemoryRoom();
+  guest.session.close();
+  drawStrokes(host.session, 150);
+  await flushMicrotasks();
+  guest.fetchStrokePage.mockRejectedValueOnce(new Error('Timeout'));
+
+  await guest.client.loadStrokes(server.code);
+
+  expect(guest.fetchStrokePage.mock.calls.map(([, , limit]) => limit)).toEqual([1_000, 100, 100]);
+});
+
 test('loadStrokes reports the rev that it reached before a request failed', async () => {
   const { server, host, guest } = await startMemoryRoom();
   guest.session.close();

@@ -17,7 +17,7 @@ export function getOppositeZone(zone: Zone): Zone {
   return zone === 'left' ? 'right' : 'left';
 }
 
-/** The `partnerName` of a member who is alone in `ownZone`: a guest's seat can be taken again, but the host's cannot. */
+/** The `partnerName` of a member who is alone in `ownZone`: only the guest's seat can be taken again. */
 export function getAbsentPartnerName(ownZone: Zone): string | null {
   return ownZone === HOST_ZONE ? null : FORMER_ARTIST_NAME;
 }

@@ -1,7 +1,7 @@
 import type { Acknowledgement } from '@halfsies/shared';
 import { createStore } from 'zustand/vanilla';
 import { applyAcknowledgement } from './copy/applyAcknowledgement';
-import { fetchNextPage } from './copy/catchUp';
+import { fetchRemainingPages } from './copy/catchUp';
 import { RoomCopy } from './copy/roomCopy';
 import { RoomCopyCache } from './copy/roomCopyCache';
 import { Outbox, type OutboxEntry } from './outbox/outbox';
@@ -71,8 +71,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
   }
 
   async function loadStrokes(copy: RoomCopy): Promise<LoadedStrokes> {
-    let shouldFetch = connection.getStatus() !== 'disconnected';
-    while (shouldFetch) shouldFetch = (await fetchNextPage(copy, fetchStrokePage)) && copy.isBehind;
+    if (connection.getStatus() !== 'disconnected') await fetchRemainingPages(copy, fetchStrokePage);
     await outboxLoaded;
     const picture = new Picture(copy, outbox);
     picture.updateAllStrokes();

@@ -8,16 +8,21 @@ import type { RoomCopy } from './roomCopy';
 const REDUCED_PAGE_LIMIT = 100;
 
 /** Applies the page after the copy's cursor. Resolves to false if the request fails or makes no progress. */
-export async function fetchNextPage(
-  copy: RoomCopy,
-  fetchStrokePage: FetchStrokePage,
-  limit = MAX_STROKES_PER_PAGE,
-): Promise<boolean> {
+async function fetchNextPage(copy: RoomCopy, fetchStrokePage: FetchStrokePage, limit: number): Promise<boolean> {
   const { cursor, generation } = copy;
   const page = await fetchStrokePage(copy.code, cursor, limit).catch(() => null);
   if (!page || copy.generation !== generation) return false;
   copy.applyPage(page, cursor);
   return copy.cursor > cursor || copy.generation !== generation;
+}
+
+/** Fetches pages until the copy has caught up, or a request with the reduced limit has failed too. */
+export async function fetchRemainingPages(copy: RoomCopy, fetchStrokePage: FetchStrokePage): Promise<void> {
+  for (const limit of [MAX_STROKES_PER_PAGE, REDUCED_PAGE_LIMIT]) {
+    while (await fetchNextPage(copy, fetchStrokePage, limit)) {
+      if (!copy.isBehind) return;
+    }
+  }
 }
 
 /** While enabled, fetches pages whenever the copy is behind, and retries failed requests with backoff. */
