@@ -1,6 +1,7 @@
 import { withPremultipliedSurfaces } from '@halfsies/ink';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import type { SkiaModule } from './skiaContext';
+import { withWebGlCleanup } from './withWebGlCleanup';
 
 /** Skia's main module reads CanvasKit when it is evaluated, so it is imported last. */
 export async function loadSkia(): Promise<SkiaModule> {
@@ -10,7 +11,7 @@ export async function loadSkia(): Promise<SkiaModule> {
     fetch(wasmUrl).then((response) => response.blob()),
   ]);
   await LoadSkiaWeb({ locateFile: () => wasmUrl });
-  globalThis.CanvasKit = withPremultipliedSurfaces(CanvasKit);
+  globalThis.CanvasKit = withWebGlCleanup(withPremultipliedSurfaces(CanvasKit));
   const { Skia, SkiaPictureView } = await import('@shopify/react-native-skia');
   return { Skia, SkiaPictureView };
 }

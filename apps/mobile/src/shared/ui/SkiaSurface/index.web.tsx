@@ -1,5 +1,5 @@
 import type { SkPicture } from '@shopify/react-native-skia';
-import { useEffect, useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
+import { useEffect, useId, useImperativeHandle, useRef, type ComponentType, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { recordPicture, useSkia } from '#shared/lib';
 import type { SkiaSurfaceProps } from './types';
@@ -8,10 +8,14 @@ import type { SkiaSurfaceProps } from './types';
 type WebPictureViewHandle = { setPicture: (picture: SkPicture) => void; redraw: () => void };
 type WebPictureView = ComponentType<ViewProps & { ref: Ref<WebPictureViewHandle> }>;
 
+/** Skia never removes a view from its registry. With one shared key, each view evicts the previous screen's. */
+const REGISTRY_KEY = 'skia-surface';
+
 /** Fills its parent. */
 export function SkiaSurface({ ref }: SkiaSurfaceProps) {
   const { Skia, SkiaPictureView } = useSkia();
   const PictureView = SkiaPictureView as unknown as WebPictureView;
+  const elementId = useId();
   const containerRef = useRef<View>(null);
   const viewRef = useRef<WebPictureViewHandle>(null);
   // The view borrows the picture, so it must live until it is replaced.
@@ -44,7 +48,13 @@ export function SkiaSurface({ ref }: SkiaSurfaceProps) {
 
   return (
     <View ref={containerRef} style={StyleSheet.absoluteFill}>
-      <PictureView ref={viewRef} onLayout={restoreColorSpace} style={{ width: '100%', height: '100%' }} />
+      <PictureView
+        ref={viewRef}
+        id={elementId}
+        nativeID={REGISTRY_KEY}
+        onLayout={restoreColorSpace}
+        style={{ width: '100%', height: '100%' }}
+      />
     </View>
   );
 }
