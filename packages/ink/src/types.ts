@@ -1,5 +1,6 @@
 import type { Rect, StrokeContent, Zone } from '@halfsies/shared';
 import type { SkCanvas, Skia } from '@shopify/react-native-skia';
+import type { Size } from './view/geometry';
 
 /** The Skia instance is a parameter, so that this package runs on phones, in browsers and under Node. */
 export type SkiaApi = typeof Skia;
@@ -51,6 +52,7 @@ export interface PictureRenderer extends Pick<
   Scene,
   'setStrokes' | 'rasterize' | 'getProgress' | 'importCache' | 'dispose'
 > {
-  /** The opaque picture as far as it has been rasterized. */
-  readPixels(): Pixels;
+  readonly size: Size;
+  /** Opaque rows from `top` on, by default all, as far as they have been rasterized. */
+  readPixels(top?: number, maxRowCount?: number): Pixels;
 }

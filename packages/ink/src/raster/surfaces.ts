@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
-import type { SkiaApi } from '../types';
+import type { Pixels, SkiaApi } from '../types';
 import type { Size } from '../view/geometry';
 import { ALPHA_PREMULTIPLIED, COLOR_RGBA } from './skiaEnums';
 
@@ -21,14 +21,14 @@ export function renderImage(skia: SkiaApi, size: Size, draw: (canvas: SkCanvas) 
   return image;
 }
 
-export function renderPixels(skia: SkiaApi, { width, height }: Size, draw: (canvas: SkCanvas) => void): Uint8Array {
+export function renderPixels(skia: SkiaApi, { width, height }: Size, draw: (canvas: SkCanvas) => void): Pixels['data'] {
   const surface = createSurface(skia, { width, height });
   const canvas = surface.getCanvas();
   draw(canvas);
   const data = canvas.readPixels(0, 0, { width, height, ...PIXEL_FORMAT });
   surface.dispose();
   if (!(data instanceof Uint8Array)) throw new Error(`Failed to read the pixels of a ${width}x${height} surface`);
-  return data;
+  return data as Pixels['data'];
 }
 
 export function createImage(skia: SkiaApi, { width, height }: Size, data: Uint8Array): SkImage {

@@ -61,6 +61,15 @@ test.each([0.3, 1, 2])('at scale %d a line has no seam between tiles', (scale) =
   expect(new Set(row)).toEqual(new Set(['#000000']));
 });
 
+test.each([0.3, 2])('at scale %d the strips add up to the whole picture', (scale) => {
+  const renderer = createPictureRenderer(skia, scale);
+  showStrokes(renderer, edgeNeon);
+  const stripCount = Math.ceil(renderer.size.height / 64);
+  const strips = Array.from({ length: stripCount }, (_, index) => renderer.readPixels(index * 64, 64).data);
+  expect(Buffer.concat(strips).equals(renderer.readPixels().data)).toBe(true);
+  renderer.dispose();
+});
+
 test.each([0, NaN, 100])('scale %d is refused', (scale) => {
   expect(() => createPictureRenderer(skia, scale)).toThrow(RangeError);
 });

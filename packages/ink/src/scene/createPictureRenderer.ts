@@ -1,7 +1,6 @@
 import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH, ZONE_WIDTH } from '@halfsies/shared';
 import { InkLayer, TILE_SIZE } from '../layers/InkLayer';
 import { Painter } from '../raster/Painter';
-import { BYTES_PER_PIXEL } from '../raster/surfaces';
 import type { PictureRenderer, SkiaApi } from '../types';
 import { EMPTY_CONTENT } from './ground';
 import { readLayerPixels } from './readLayerPixels';
@@ -27,6 +26,8 @@ export function createPictureRenderer(skia: SkiaApi, outputScale: number, bakeSc
   let content = EMPTY_CONTENT;
 
   return {
+    size: { width, height },
+
     setStrokes(finished, live) {
       content = { finished, live };
       layer.setStrokes(finished, live);
@@ -38,16 +39,11 @@ export function createPictureRenderer(skia: SkiaApi, outputScale: number, bakeSc
 
     importCache: (zone, bytes) => (layerScale === 1 ? layer.zones[zone].baked.importCache(bytes) : 0),
 
-    readPixels() {
-      const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
-      // Reading in strips avoids a second full-size bitmap, which for an HD export is 45 MB.
-      for (let y = 0; y < height; y += TILE_SIZE) {
-        const rowCount = Math.min(TILE_SIZE, height - y);
-        const rect = { ...CANVAS_RECT, y: y / scale, height: rowCount / scale };
-        const strip = { rect, scale, width, height: rowCount };
-        data.set(readLayerPixels(skia, layer, content, strip), y * width * BYTES_PER_PIXEL);
-      }
-      return { width, height, data };
+    readPixels(top = 0, maxRowCount = height) {
+      const rowCount = Math.min(maxRowCount, height - top);
+      const rect = { ...CANVAS_RECT, y: top / scale, height: rowCount / scale };
+      const data = readLayerPixels(skia, layer, content, { rect, scale, width, height: rowCount });
+      return { width, height: rowCount, data };
     },
 
     dispose() {

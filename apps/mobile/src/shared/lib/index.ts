@@ -1,7 +1,6 @@
 export * from './accountStorage';
 export * from './createFrameLoop';
 export * from './createRequiredContext';
-export * from './encodePng';
 export type * from './imageFile';
 export * from './imageOutput';
 export * from './layerCaches';

@@ -1,11 +1,7 @@
-import {
-  createPictureRenderer,
-  type PictureRenderer,
-  type Pixels,
-  type SkiaApi,
-  type ZoneStrokes,
-} from '@halfsies/ink';
+import { createPictureRenderer, type PictureRenderer, type SkiaApi, type ZoneStrokes } from '@halfsies/ink';
+import { createPngEncoder } from './createPngEncoder';
 import type { LayerCaches } from './layerCaches';
+import type { PngEncoder } from './pngEncoder';
 
 /** Cancellation and progress (0 to 1) of a long job. */
 export type JobOptions = { signal: AbortSignal; onProgress?: (fraction: number) => void };
@@ -13,6 +9,10 @@ export type JobOptions = { signal: AbortSignal; onProgress?: (fraction: number) 
 export type RoomPicture = { code: string; strokes: ZoneStrokes; layerCaches: LayerCaches };
 
 const SLICE_BUDGET_MS = 30;
+/** Each report of progress costs a React render and a repaint. */
+const PROGRESS_INTERVAL_MS = 200;
+/** A strip of an HD picture is 1 MB, which stays in the processor's cache while it is copied. */
+const STRIP_ROW_COUNT = 64;
 
 /** Lets the screen handle input and paint, then throws if `signal` was aborted meanwhile. */
 export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
@@ -21,28 +21,46 @@ export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
 }
 
 export async function rasterizeInSlices(renderer: PictureRenderer, { signal, onProgress }: JobOptions): Promise<void> {
+  let reportTime = performance.now();
   while (renderer.rasterize(SLICE_BUDGET_MS)) {
-    onProgress?.(renderer.getProgress());
+    if (performance.now() - reportTime >= PROGRESS_INTERVAL_MS) {
+      reportTime = performance.now();
+      onProgress?.(renderer.getProgress());
+    }
     await yieldToEventLoop(signal);
   }
 }
 
+async function copyPixelsInSlices(renderer: PictureRenderer, encoder: PngEncoder, signal: AbortSignal): Promise<void> {
+  let sliceStartTime = performance.now();
+  for (let top = 0; top < renderer.size.height; top += STRIP_ROW_COUNT) {
+    if (performance.now() - sliceStartTime >= SLICE_BUDGET_MS) {
+      await yieldToEventLoop(signal);
+      sliceStartTime = performance.now();
+    }
+    encoder.writeStrip(renderer.readPixels(top, STRIP_ROW_COUNT), top);
+  }
+}
+
 /** Draws the whole canvas from its strokes at `scale`, without blocking the screen. */
-export async function renderPicture(
+export async function renderPng(
   skia: SkiaApi,
   { code, strokes, layerCaches }: RoomPicture,
   scale: number,
   options: JobOptions,
-): Promise<Pixels> {
+): Promise<Uint8Array> {
   // Shrinking a large room's cached layers is much faster than painting its strokes.
   const caches = scale <= 1 ? await layerCaches.readRoom(code) : undefined;
   const renderer = createPictureRenderer(skia, scale, caches?.size ? 1 : scale);
+  let encoder: PngEncoder;
   try {
     renderer.setStrokes(strokes, []);
     caches?.forEach((bytes, zone) => renderer.importCache(zone, bytes));
     await rasterizeInSlices(renderer, options);
-    return renderer.readPixels();
+    encoder = createPngEncoder(renderer.size);
+    await copyPixelsInSlices(renderer, encoder, options.signal);
   } finally {
     renderer.dispose();
   }
+  return encoder.encodeImage();
 }

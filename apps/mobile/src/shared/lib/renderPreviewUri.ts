@@ -1,7 +1,6 @@
 import type { SkiaApi } from '@halfsies/ink';
 import { fromByteArray } from 'base64-js';
-import { encodePng } from './encodePng';
-import { renderPicture, type JobOptions, type RoomPicture } from './renderPicture';
+import { renderPng, type JobOptions, type RoomPicture } from './renderPicture';
 
 /** A small picture of the canvas as a data URI for `Image`. */
 export async function renderPreviewUri(
@@ -10,6 +9,6 @@ export async function renderPreviewUri(
   scale: number,
   options: JobOptions,
 ): Promise<string> {
-  const bytes = await encodePng(await renderPicture(skia, picture, scale, options));
+  const bytes = await renderPng(skia, picture, scale, options);
   return `data:image/png;base64,${fromByteArray(bytes)}`;
 }

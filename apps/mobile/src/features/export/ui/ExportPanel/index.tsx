@@ -1,7 +1,7 @@
 import type { ZoneStrokes } from '@halfsies/ink';
 import { useCallback, useMemo, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
-import { encodePng, renderPicture, useSkia, type ImageFile, type JobOptions } from '#shared/lib';
+import { renderPng, useSkia, type ImageFile, type JobOptions } from '#shared/lib';
 import { useAccount, useOpenRoom } from '#shared/model';
 import { Button, ErrorText, ImageActions, PictureBox, Spinner } from '#shared/ui';
 import { RESOLUTIONS, type Resolution } from '../../config/resolutions';
@@ -23,7 +23,7 @@ export function ExportPanel({ strokes, onOpenReplay }: Props) {
     async (options: JobOptions): Promise<ImageFile> => ({
       name: `halfsies-${code}${resolution.fileSuffix}.png`,
       mimeType: 'image/png',
-      bytes: await encodePng(await renderPicture(Skia, picture, resolution.scale, options)),
+      bytes: await renderPng(Skia, picture, resolution.scale, options),
     }),
     [Skia, code, resolution, picture],
   );
