@@ -26,7 +26,7 @@ export type ColorName = keyof typeof colors;
 export const MIN_TARGET_SIZE = 44;
 const MAX_COLUMN_WIDTH = 480;
 
-/** Large system text is capped in bars and tags, which would otherwise crowd out the canvas. */
+/** Large system text is capped in controls, bars and tags, which would otherwise crowd out the content. */
 export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 /** The bold face covers only Latin-1 and Hangul, so people's names use the regular one. */

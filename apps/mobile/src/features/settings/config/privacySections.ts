@@ -15,7 +15,7 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: 'Your network address',
-    body: 'Our server holds it for a short while to stop people from guessing room codes. It isn’t written to our logs or our database.',
+    body: 'Our server holds a fingerprint of it for ten minutes to stop people from guessing room codes. It isn’t written to our logs or our database.',
   },
   {
     title: 'Crash reports',

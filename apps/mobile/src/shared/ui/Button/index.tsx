@@ -1,5 +1,6 @@
-import { Text, View, type Sx } from 'dripsy';
+import { View, type Sx } from 'dripsy';
 import type { ColorName } from '#shared/config';
+import { CompactText } from '../CompactText';
 import { Frame } from '../Frame';
 import { Icon, type IconName } from '../Icon';
 import { Spinner } from '../Spinner';
@@ -37,9 +38,9 @@ export function Button({ label, onPress, tone = 'primary', icon, isBusy = false,
         {/* The label keeps its space while busy, so the button does not resize. */}
         <View variant="layout.row" sx={{ gap: 8, maxWidth: '100%', opacity: isBusy ? 0 : 1 }}>
           {icon && <Icon name={icon} color={text} />}
-          <Text variant="bodyBold" sx={{ color: text, flexShrink: 1, textAlign: 'center' }}>
+          <CompactText variant="bodyBold" numberOfLines={2} sx={{ color: text, flexShrink: 1, textAlign: 'center' }}>
             {label}
-          </Text>
+          </CompactText>
         </View>
         {isBusy && (
           <View sx={{ position: 'absolute' }}>

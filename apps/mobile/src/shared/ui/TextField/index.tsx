@@ -1,6 +1,6 @@
 import { TextInput } from 'dripsy';
 import type { TextInputProps } from 'react-native';
-import { colors, FONT_FAMILIES, type ColorName } from '#shared/config';
+import { colors, FONT_FAMILIES, MAX_COMPACT_FONT_SCALE, type ColorName } from '#shared/config';
 import { Frame } from '../Frame';
 
 type Props = Omit<TextInputProps, 'style' | `${string}Color${string}`> & {
@@ -21,6 +21,7 @@ export function TextField({ label, isInvalid = false, textColor = 'text', ...inp
         autoCorrect={false}
         disableFullscreenUI
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         placeholderTextColor={colors.muted}
         selectionColor={colors.brightRose}
         {...inputProps}

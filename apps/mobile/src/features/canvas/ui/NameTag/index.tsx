@@ -11,7 +11,7 @@ export function NameTag({ zone, name, isOwn = false, isOnline }: Props) {
   return (
     <View
       variant="layout.row"
-      sx={{ maxWidth: '100%', paddingX: 'sm', backgroundColor: ZONE_COLORS[zone], pointerEvents: 'none' }}
+      sx={{ maxWidth: '100%', paddingX: 6, backgroundColor: ZONE_COLORS[zone], pointerEvents: 'none' }}
     >
       {isOnline !== undefined && (
         <View
@@ -21,7 +21,7 @@ export function NameTag({ zone, name, isOwn = false, isOnline }: Props) {
           sx={{
             width: 9,
             height: 9,
-            marginRight: 6,
+            marginRight: 4,
             borderWidth: 2,
             borderColor: isOnline ? 'mint' : 'paper',
             backgroundColor: isOnline ? 'mint' : 'transparent',

@@ -1,6 +1,6 @@
 import type { RecentRoom } from '@halfsies/shared';
-import { Image, Text, View } from 'dripsy';
-import { Frame, Icon, Touchable } from '#shared/ui';
+import { Image, View } from 'dripsy';
+import { CompactText, Frame, Icon, Touchable } from '#shared/ui';
 import { useThumbnail } from '../../api/useThumbnail';
 import { formatLastActive } from '../../lib/formatLastActive';
 import { navigateToRoomAsMember } from '../../model/roomEntry';
@@ -34,13 +34,13 @@ export function RecentRoomRow({ room }: Props) {
           )}
         </View>
         <View sx={{ flex: 1, paddingLeft: 12 }}>
-          <Text variant="smallBold" sx={{ color: 'mint' }}>
+          <CompactText variant="smallBold" numberOfLines={2} sx={{ color: 'mint' }}>
             {room.code}
-          </Text>
-          <Text variant="small" numberOfLines={1} sx={{ color: 'text' }}>
+          </CompactText>
+          <CompactText variant="small" sx={{ color: 'text' }}>
             {partner}
-          </Text>
-          <Text variant="caption">{activity}</Text>
+          </CompactText>
+          <CompactText variant="caption">{activity}</CompactText>
         </View>
         <Icon name="chevronRight" />
       </Frame>

@@ -11,9 +11,9 @@ export function RemoveGuestSheet({ onClose }: Props) {
   const removal = useMemberRemoval(room.code, GUEST_ZONE);
   return (
     <ConfirmSheet
-      title={`Remove ${findPartner(room)?.displayName ?? 'your guest'}?`}
+      title="Remove your guest?"
       paragraphs={[
-        'They leave at once and can’t come back with this code.',
+        `This takes ${findPartner(room)?.displayName ?? 'them'} out at once. They can’t come back with this code.`,
         `Their strokes stay as “${FORMER_ARTIST_NAME}”, and the seat is free for someone else.`,
       ]}
       confirmLabel="Remove guest"
