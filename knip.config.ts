@@ -4,7 +4,7 @@ import type { KnipConfig } from 'knip';
 const config: KnipConfig = {
   workspaces: {
     '.': {
-      entry: ['test/phone/*.test.android.tsx'],
+      entry: ['test/phone/*.test.android.tsx', 'test/phone/native/sqlite.ts'],
       // Jest and Expo bring their own Babel packages.
       ignoreDependencies: [/^expo-/, /react-native/, 'babel-jest', 'babel-preset-expo'],
       ignoreBinaries: ['expo'],

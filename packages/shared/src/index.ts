@@ -10,4 +10,4 @@ export * from './schemas/room';
 export * from './schemas/stroke';
 export * from './strokeContent';
 export * from './zones';
-export { revSchema, roomCodeSchema, zoneSchema } from './schemas/common';
+export { revSchema } from './schemas/common';

@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { ConnectionStatus, FetchStrokePage, KeyValueStorage, RealtimeConnection, Unsubscribe } from './ports';
 
 /** The subset of a zustand store that `useStore` needs. */
-export type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+type ReadonlyStore<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
 
 export type SyncClientOptions = {
   connection: RealtimeConnection;

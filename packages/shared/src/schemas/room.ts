@@ -3,10 +3,10 @@ import { ERROR_MESSAGES } from '../errors';
 import { parseRoomCode } from '../roomCode';
 import { createUserInputSchema, revSchema, roomCodeSchema, timestampSchema, zoneSchema } from './common';
 
-export const roomStatusSchema = z.enum(['waiting', 'active', 'closed']);
+const roomStatusSchema = z.enum(['waiting', 'active', 'closed']);
 export type RoomStatus = z.infer<typeof roomStatusSchema>;
 
-export const presenceSchema = z.object({
+const presenceSchema = z.object({
   zone: zoneSchema,
   online: z.boolean(),
   lastSeen: timestampSchema,
@@ -37,7 +37,7 @@ export type Room = z.infer<typeof roomSchema>;
 export const roomReferenceSchema = z.object({ code: roomCodeSchema });
 export const memberReferenceSchema = roomReferenceSchema.extend({ zone: zoneSchema });
 
-export const roomCodeInputSchema = createUserInputSchema(parseRoomCode, ERROR_MESSAGES.invalid_room_code);
+const roomCodeInputSchema = createUserInputSchema(parseRoomCode, ERROR_MESSAGES.invalid_room_code);
 export const joinRequestSchema = z.object({ code: roomCodeInputSchema });
 
 export const recentRoomListSchema = z.array(

@@ -43,7 +43,7 @@ export const draftSchema = strokeContentSchema.extend({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-export const strokeStatusSchema = z.enum(['drawing', 'done', 'undone']);
+const strokeStatusSchema = z.enum(['drawing', 'done', 'undone']);
 
 export const strokeSchema = strokeContentSchema.extend({
   status: strokeStatusSchema,
