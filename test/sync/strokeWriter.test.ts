@@ -39,7 +39,7 @@ test('points cause no state update on either device', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('a batch is sent 50 ms after its first point', async () => {
+test('a batch is sent 50 ms after the previous one', async () => {
   const { host, guest } = await startMemoryRoom();
   beginTestStroke(host.session, 4);
 
@@ -48,6 +48,18 @@ test('a batch is sent 50 ms after its first point', async () => {
   expect(countPoints(points)).toBe(1);
   await vi.advanceTimersByTimeAsync(1);
   expect(countPoints(points)).toBe(4);
+});
+
+test('a point sends an overdue batch without waiting for its timer', async () => {
+  const { host, guest } = await startMemoryRoom();
+  const { writer } = beginTestStroke(host.session, 4);
+  const clock = vi.spyOn(performance, 'now').mockReturnValue(performance.now() + 50);
+
+  writer.addPoint(200, 200, 200);
+  clock.mockRestore();
+  await flushMicrotasks();
+
+  expect(countPoints(guest.session.getLiveStrokes()[0]!.content.points)).toBe(5);
 });
 
 test('a batch is sent as soon as it holds 20 points', async () => {

@@ -14,6 +14,7 @@ export class StrokeStream {
   /** True once the server may hold a part of the stroke. */
   hasSentPoints = false;
   private sentPointCount = 0;
+  private lastFlushTime = 0;
   private batch = new PointEncoder();
   private readonly batchTimer = new Timer();
 
@@ -31,8 +32,10 @@ export class StrokeStream {
 
   addPoint(x: number, y: number, time: number): void {
     this.batch.appendPoint(x, y, time);
-    if (this.batch.pointCount === POINT_BATCH_SIZE) this.flushBatch();
-    else if (this.batch.pointCount === 1) this.batchTimer.start(POINT_BATCH_INTERVAL_MS, () => this.flushBatch());
+    // Timers fire late while touch events arrive, so the timer serves only a finger that has stopped.
+    const remainingMs = this.lastFlushTime + POINT_BATCH_INTERVAL_MS - performance.now();
+    if (remainingMs <= 0 || this.batch.pointCount === POINT_BATCH_SIZE) this.flushBatch();
+    else if (this.batch.pointCount === 1) this.batchTimer.start(remainingMs, () => this.flushBatch());
   }
 
   stop(): void {
@@ -44,6 +47,7 @@ export class StrokeStream {
     const { connection, canStream, onStreamStart } = this.options;
     this.batchTimer.stop();
     this.batch = new PointEncoder();
+    this.lastFlushTime = performance.now();
     if (!canStream()) {
       this.sentPointCount = 0;
       return;
