@@ -7,7 +7,6 @@ const config: KnipConfig = {
       entry: ['test/phone/*.test.android.tsx', 'test/phone/native/sqlite.ts'],
       // Jest and Expo bring their own Babel packages.
       ignoreDependencies: [/^expo-/, /react-native/, 'babel-jest', 'babel-preset-expo'],
-      ignoreBinaries: ['expo'],
     },
     'dev/mobile': { ignoreDependencies: [/^expo-/] },
     'packages/*': { includeEntryExports: true },
