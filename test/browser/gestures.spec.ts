@@ -158,3 +158,18 @@ test('the picture returns after the browser drops the WebGL context', async ({ h
   await device.expectColor([500, 800], DEFAULT_INK);
   await device.expectColor([500, 500], SEEDED_INK);
 });
+
+test('a tap right after a fast stroke reaches its button', async ({ host }) => {
+  const device = await host.openCanvas();
+  const startSeconds = Date.now() / 1000;
+  const events = ['touchStart', 'touchMove', 'touchMove', 'touchMove', 'touchMove', 'touchEnd'].map((type, index) => ({
+    type,
+    timestamp: startSeconds + index / 60,
+    touchPoints: type === 'touchEnd' ? [] : [{ x: 60 + index * 50, y: 450 }],
+  }));
+
+  await Promise.all(events.map((event) => device.cdp.send('Input.dispatchTouchEvent', event)));
+  await device.tapControls('Grid');
+
+  await expect(device.getControl('Grid: Square')).toBeVisible();
+});

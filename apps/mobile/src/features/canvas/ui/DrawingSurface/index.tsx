@@ -8,6 +8,7 @@ import { createStageGesture } from '../../lib/createStageGesture';
 import { TouchRouter } from '../../lib/TouchRouter';
 import { beginTouchAction } from '../../model/beginTouchAction';
 import { startStageRenderer, type StageRenderer } from '../../model/startStageRenderer';
+import { usePreventFling } from '../../model/usePreventFling';
 import { useWheelNavigation } from '../../model/useWheelNavigation';
 import { useViewportStore } from '../../model/viewportStore';
 
@@ -22,6 +23,7 @@ export function DrawingSurface({ onPaintProgress }: Props) {
   const surfaceRef = useRef<SkiaSurfaceHandle>(null);
   const [renderer, setRenderer] = useState<StageRenderer | null>(null);
   useWheelNavigation(containerRef);
+  usePreventFling(containerRef);
 
   useEffect(() => {
     const surface = surfaceRef.current;
