@@ -62,6 +62,20 @@ test('a report names the error, and no name, id, token or room code', async () =
   for (const secret of [user.displayName, user.id, user.token, ROOM_CODE]) expect(reports[0]).not.toContain(secret);
 });
 
+test('a report tells Sentry not to record the IP address', async () => {
+  await launchIntoCrash(receiverDsn);
+
+  await waitFor(() => expect(reports).toHaveLength(1));
+  expect(reports[0]).toContain('"infer_ip":"never"');
+});
+
+test('the native SDKs, whose reports cannot be scrubbed, record no crashes and no breadcrumbs', async () => {
+  await launchApp({ services: { sentryDsn: receiverDsn } });
+  await findButton('Create room');
+
+  expect(Sentry.getClient().getOptions()).toMatchObject({ enableNativeCrashHandling: false, maxBreadcrumbs: 0 });
+});
+
 describe('no report is sent', () => {
   test('without a DSN', async () => {
     await launchIntoCrash();

@@ -25,7 +25,9 @@ export function useCrashReporting(isSettingLoaded: boolean): void {
     Sentry.init({
       dsn: sentryDsn,
       sendDefaultPii: false,
-      // Breadcrumbs hold request addresses, and with them room codes. This also covers native crash reports.
+      // Native crash reports skip beforeSend. They hold raw exception messages and, on iOS, strings read from memory.
+      enableNativeCrashHandling: false,
+      // Breadcrumbs hold request addresses, and with them room codes. This also covers the native reports of hangs.
       maxBreadcrumbs: 0,
       enableAutoSessionTracking: false,
       enableCaptureFailedRequests: false,
