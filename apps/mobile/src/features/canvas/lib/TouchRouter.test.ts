@@ -12,8 +12,13 @@ function createRouter() {
   return { router: new TouchRouter({ beginAction, moveView, endViewGesture: () => {} }), outcomes, moveView };
 }
 
-function drawDeliberateLine(router) {
-  router.handleDown({ id: 0, x: 0, y: 0 }, false);
+function tapWithStylus(router) {
+  router.handleDown({ id: 0, x: 0, y: 0 }, true);
+  router.handleUp({ id: 0, x: 0, y: 0 });
+}
+
+function drawDeliberateLine(router, { isStylus = false } = {}) {
+  router.handleDown({ id: 0, x: 0, y: 0 }, isStylus);
   vi.advanceTimersByTime(1_000);
   router.handleMove({ id: 0, x: 200, y: 0 });
 }
@@ -35,7 +40,7 @@ describe('TouchRouter', () => {
     const { router, outcomes } = createRouter();
     drawDeliberateLine(router);
 
-    router.handleCancel([0]);
+    router.handleCancel();
 
     expect(outcomes).toEqual(['finished']);
   });
@@ -62,13 +67,21 @@ describe('TouchRouter', () => {
     expect(moveView).toHaveBeenCalledWith({ from: { x: 50, y: 0 }, to: { x: 100, y: 0 }, zoomFactor: 2 });
   });
 
-  it('keeps a stylus drawing when the system cancels the palm', () => {
+  it('discards a cancelled finger’s line once a stylus has been used', () => {
     const { router, outcomes } = createRouter();
-    router.handleDown({ id: 0, x: 0, y: 0 }, true);
-    router.handleDown({ id: 1, x: 100, y: 100 }, true);
+    tapWithStylus(router);
+    drawDeliberateLine(router);
 
-    router.handleCancel([1]);
-    router.handleUp({ id: 0, x: 5, y: 0 });
+    router.handleCancel();
+
+    expect(outcomes).toEqual(['finished', 'cancelled']);
+  });
+
+  it('keeps a deliberate stylus line when the system takes the touch over', () => {
+    const { router, outcomes } = createRouter();
+    drawDeliberateLine(router, { isStylus: true });
+
+    router.handleCancel();
 
     expect(outcomes).toEqual(['finished']);
   });

@@ -32,14 +32,16 @@ export class TouchRouter {
   /** The touches that count, in the order they began. A palm is never in here. */
   private readonly touches = new Map<number, Touch>();
   private active: ActiveTouch | null = null;
+  private hasSeenStylus = false;
 
   constructor(private readonly handlers: Handlers) {}
 
   handleDown(touch: Touch, isStylus: boolean): void {
     if (this.active?.isStylus) return;
     if (isStylus) {
+      this.hasSeenStylus = true;
       // The palm landed first.
-      this.active?.action?.cancel();
+      this.cancelAction();
       this.touches.clear();
     } else {
       this.interruptAction();
@@ -50,7 +52,7 @@ export class TouchRouter {
     this.active = { action, touch, isStylus, startTime: performance.now(), pathLength: 0 };
   }
 
-  /** A touch's type is reported only for the first of a gesture; a later stylus is recognised once it moves. */
+  /** In a browser, a stylus that lands after the palm has the palm's pointer type, and is recognised once it moves. */
   handleStylusDetected(): void {
     const newestTouch = [...this.touches.values()].at(-1);
     if (newestTouch && this.touches.size > 1) this.handleDown(newestTouch, true);
@@ -83,12 +85,18 @@ export class TouchRouter {
     this.handlers.endViewGesture();
   }
 
-  /** The system took the touches over. Android also cancels a palm alone, while the stylus goes on. */
-  handleCancel(touchIds: Iterable<number> = [...this.touches.keys()]): void {
-    for (const id of touchIds) {
-      if (this.touches.delete(id)) this.interruptAction();
-    }
+  /** The system cancelled all touches. That is also how it rejects a palm, however far the palm has slid. */
+  handleCancel(): void {
+    const isPalm = this.hasSeenStylus && !this.active?.isStylus;
+    if (isPalm) this.cancelAction();
+    else this.interruptAction();
+    this.touches.clear();
     this.handlers.endViewGesture();
+  }
+
+  private cancelAction(): void {
+    this.active?.action?.cancel();
+    this.active = null;
   }
 
   private interruptAction(): void {

@@ -19,5 +19,5 @@ export function createStageGesture(router: TouchRouter) {
     .onTouchesUp(({ changedTouches }) => {
       for (const touch of changedTouches) router.handleUp(touch);
     })
-    .onTouchesCancelled(({ changedTouches }) => router.handleCancel(changedTouches.map((touch) => touch.id)));
+    .onTouchesCancelled(() => router.handleCancel());
 }
