@@ -41,7 +41,10 @@ async function fetchText(url: string, init: RequestInit): Promise<{ response: Re
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   try {
     const response = await fetch(url, { ...init, signal: controller.signal });
-    return { response, text: await response.text() };
+    const text = await response.text();
+    // On Android, Expo's fetch resolves an aborted response with the part of the body that has arrived.
+    if (controller.signal.aborted) throw new Error('The request was aborted before the end of the response body');
+    return { response, text };
   } catch {
     throw new RequestError(controller.signal.aborted ? TIMEOUT_ERROR : NETWORK_ERROR);
   } finally {
