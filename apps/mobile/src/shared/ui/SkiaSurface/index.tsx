@@ -5,7 +5,10 @@ import { scheduleOnUI } from 'react-native-worklets';
 import { recordPicture } from '#shared/lib';
 import type { SkiaSurfaceProps } from './types';
 
-/** The global that Skia's native module installs, and that its own views use to set a picture. */
+/**
+ * The global that Skia's own views use to set a picture. `<Canvas>` with a shared value cannot dispose of its last frame:
+ * after an unmount, that frame's bitmaps stay allocated until the UI runtime's next full garbage collection.
+ */
 declare const SkiaViewApi: ISkiaViewApi;
 
 /**
