@@ -1,6 +1,10 @@
 export type * from './types';
 export { getBrushOpacity } from './brushes';
-export { CLIP_INTERSECT } from './raster/skiaEnums';
+export * from './geometry/rect';
+export * from './geometry/transform';
+export { getCacheScale } from './layers/layerCache';
+export { composeOnCanvas } from './raster/composeOnCanvas';
+export { readImagePixels } from './raster/surfaces';
 export { withPremultipliedSurfaces } from './raster/withPremultipliedSurfaces';
 export { createPictureRenderer } from './scene/createPictureRenderer';
 export { createScene } from './scene/createScene';

@@ -1,6 +1,7 @@
 import type { Rect, StrokeContent, Zone } from '@halfsies/shared';
-import type { SkCanvas, Skia } from '@shopify/react-native-skia';
-import type { Size } from './view/geometry';
+import type { Skia, SkImage } from '@shopify/react-native-skia';
+import type { Size } from './geometry/rect';
+import type { Transform } from './geometry/transform';
 
 /** The Skia instance is a parameter, so that this package runs on phones, in browsers and under Node. */
 export type SkiaApi = typeof Skia;
@@ -11,8 +12,19 @@ export type ZoneStrokes = Readonly<Record<Zone, readonly StrokeContent[]>>;
 export type GridType = 'none' | 'square' | 'dot' | 'isometric';
 export type Grid = Readonly<{ type: GridType; spacing: number }>;
 
-/** The part of the canvas in view, in canvas pixels, and the device pixels that one canvas pixel covers. */
-export type SceneView = Readonly<{ rect: Rect; pixelScale: number }>;
+export type PositionedImage = Readonly<{ image: SkImage; rect: Rect }>;
+
+/** Assembles a frame from bitmaps and flat colors. Clips and filled rectangles are whole pixels of that frame. */
+export interface Compositor {
+  fillRects(rects: readonly Rect[], color: string): void;
+  /** Repeats `cell` in all directions. */
+  fillPattern(clip: Rect, cell: PositionedImage): void;
+  /** Each tile's `rect` has the size of its image, and `transform` maps it to the frame. */
+  drawTiles(clip: Rect, tiles: readonly PositionedImage[], transform: Transform): void;
+}
+
+/** The part of the canvas in view, and the transform from canvas pixels to the pixels of the frame. */
+export type SceneView = Readonly<{ rect: Rect; transform: Transform }>;
 
 export type SceneDrawOptions = Readonly<{
   view: SceneView;
@@ -33,9 +45,9 @@ export interface Scene {
   getProgress(): number;
   /** Changes when a long bake has a partial result to show. Between changes, drawing again is wasted work. */
   getBakeRevision(): number;
-  /** Draws ground, grid and ink in canvas coordinates; the caller sets the transform. */
-  draw(canvas: SkCanvas, options: SceneDrawOptions): void;
-  /** The `#RRGGBB` of ink over ground at a canvas position. */
+  /** Draws ground, grid and ink, in that order. */
+  draw(compositor: Compositor, options: SceneDrawOptions): void;
+  /** The `#RRGGBB` of ink over ground at a canvas position, at the resolution on screen. */
   getColorAt(x: number, y: number): string;
   /** A zone's baked pixels, up to 5.6 MB, for a later `importCache`. Undefined while the zone is being baked. */
   exportCache(zone: Zone): Uint8Array | undefined;

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Rect, StrokeContent } from '@halfsies/shared';
 import { colord } from 'colord';
-import { createScene, type Scene, type SceneDrawOptions } from '../src';
+import { composeOnCanvas, createScene, toPixelRect, type Scene, type SceneDrawOptions, type SceneView } from '../src';
 import { renderPixels } from '../src/raster/surfaces';
 import { skia } from './skia';
 import { groupByZone } from './strokes';
@@ -20,23 +20,26 @@ export function showStrokes(
   target.rasterize(Infinity);
 }
 
+/** A view whose frame starts at the corner of `rect`. */
+export function createView(rect: Rect, scale = 1): SceneView {
+  return { rect, transform: { scale, offsetX: -rect.x * scale, offsetY: -rect.y * scale } };
+}
+
 /** The pixels that a screen would show. */
 export function captureScene(scene: Scene, options: Partial<SceneDrawOptions> = {}): Capture {
-  const view = options.view ?? { rect: TEST_RECT, pixelScale: 1 };
-  const size = { width: view.rect.width * view.pixelScale, height: view.rect.height * view.pixelScale };
-  const data = renderPixels(skia, size, (canvas) => {
-    canvas.scale(view.pixelScale, view.pixelScale);
-    canvas.translate(-view.rect.x, -view.rect.y);
-    scene.draw(canvas, { ...options, view });
-  });
-  return { ...size, data };
+  const view = options.view ?? createView(TEST_RECT);
+  const { width, height } = toPixelRect(view.rect, view.transform);
+  const data = renderPixels(skia, { width, height }, (canvas) =>
+    composeOnCanvas(skia, canvas, (compositor) => scene.draw(compositor, { ...options, view })),
+  );
+  return { width, height, data };
 }
 
 /** The pixels of `rect` in a newly loaded room. */
 export function renderStrokes(strokes: readonly StrokeContent[], rect = TEST_RECT): Capture {
   const scene = createScene(skia);
   showStrokes(scene, strokes);
-  const capture = captureScene(scene, { view: { rect, pixelScale: 1 } });
+  const capture = captureScene(scene, { view: createView(rect) });
   scene.dispose();
   return capture;
 }

@@ -19,24 +19,7 @@ export function getBounds(coordinates: Coordinates, margin: number): Rect {
   return { x: left - margin, y: top - margin, width: right - left + 2 * margin, height: bottom - top + 2 * margin };
 }
 
-export function getUnion(a: Rect, b: Rect): Rect {
-  return getBounds([a.x, a.y, a.x + a.width, a.y + a.height, b.x, b.y, b.x + b.width, b.y + b.height], 0);
-}
-
-export function inflateRect({ x, y, width, height }: Rect, margin: number): Rect {
-  return { x: x - margin, y: y - margin, width: width + 2 * margin, height: height + 2 * margin };
-}
-
-export function hasOverlap(a: Rect, b: Rect): boolean {
-  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-}
-
 /** Unlike `Math.hypot`, `Math.sqrt` gives the same bits on every JavaScript engine. */
 export function getLength(dx: number, dy: number): number {
   return Math.sqrt(dx * dx + dy * dy);
-}
-
-export function containsRect(outer: Rect, inner: Rect): boolean {
-  const containsX = outer.x <= inner.x && outer.x + outer.width >= inner.x + inner.width;
-  return containsX && outer.y <= inner.y && outer.y + outer.height >= inner.y + inner.height;
 }

@@ -1,6 +1,6 @@
 import type { StrokeContent } from '@halfsies/shared';
 import { getBrushOpacity } from '../brushes';
-import { hasOverlap, inflateRect } from '../geometry/bounds';
+import { hasOverlap, inflateRect } from '../geometry/rect';
 import type { ChunkCursor } from '../geometry/chunks';
 import { EDGE_PIXELS } from '../raster/Region';
 import type { SkiaApi } from '../types';
@@ -85,12 +85,14 @@ export class BakedLayer {
 
   /** Returns undefined while a bake is running. */
   exportCache(): Uint8Array | undefined {
-    return this.hasPendingWork ? undefined : encodeLayerCache(this.skia, this.tiles, this.strokes);
+    const { skia, tiles, scale, strokes } = this;
+    return this.hasPendingWork ? undefined : encodeLayerCache(skia, { tiles, scale, strokes });
   }
 
   /** Returns the cache's stroke count, or 0 if no bake is running or the cache is not of a prefix of the strokes. */
   importCache(bytes: Uint8Array): number {
-    const cache = this.hasPendingWork && decodeLayerCache(this.skia, this.tiles, this.strokes, bytes);
+    const { skia, tiles, scale, strokes } = this;
+    const cache = this.hasPendingWork && decodeLayerCache(skia, { tiles, scale, strokes }, bytes);
     if (!cache) return 0;
     cache.checkpoints.forEach((checkpoint, tile) => tile.restoreCheckpoint(checkpoint));
     this.resumeFromTiles();

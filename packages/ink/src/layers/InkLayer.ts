@@ -1,9 +1,8 @@
-import { ZONE_RECTS, ZONES, type Rect, type StrokeContent, type Zone } from '@halfsies/shared';
-import type { SkCanvas } from '@shopify/react-native-skia';
-import { hasOverlap } from '../geometry/bounds';
+import { clamp, ZONE_RECTS, ZONES, type Rect, type StrokeContent, type Zone } from '@halfsies/shared';
+import { hasOverlap } from '../geometry/rect';
+import { toPixelRect, type Transform } from '../geometry/transform';
 import type { Painter } from '../raster/Painter';
-import { FILTER_LINEAR, FILTER_NEAREST, MIPMAP_NEAREST, MIPMAP_NONE } from '../raster/skiaEnums';
-import type { SceneView, ZoneStrokes } from '../types';
+import type { Compositor, PositionedImage, ZoneStrokes } from '../types';
 import { Tile } from './Tile';
 import { getTileRegions } from './tileRegions';
 import { ZoneLayer } from './ZoneLayer';
@@ -12,8 +11,11 @@ import { ZoneLayer } from './ZoneLayer';
 export const TILE_SIZE = 256;
 /** Live strokes get this much time even when baking has used up the frame's budget. */
 const MIN_LIVE_BUDGET_MS = 8;
-/** Below this ratio of screen pixels to tile pixels, bilinear filtering drops thin lines. */
-const MIPMAP_THRESHOLD = 0.5;
+
+/** Tiles shrink with a layer's scale, down to half. Their size stays a multiple of 32, which mipmaps halve evenly. */
+function getTileSize(scale: number): number {
+  return 32 * Math.ceil((TILE_SIZE * clamp(scale, 0.5, 1)) / 32);
+}
 
 /** The ink of both zones within `rect`, at `scale` bitmap pixels per canvas pixel. */
 export class InkLayer {
@@ -25,7 +27,7 @@ export class InkLayer {
     painter: Painter,
     readonly rect: Rect,
     readonly scale: number,
-    { tileSize = TILE_SIZE, savesCheckpoints = true } = {},
+    { tileSize = getTileSize(scale), savesCheckpoints = true } = {},
   ) {
     function createZoneLayer(zone: Zone): ZoneLayer {
       const regions = getTileRegions(zone, scale, tileSize).filter((region) => hasOverlap(region.rect, rect));
@@ -63,23 +65,18 @@ export class InkLayer {
     return 1 - pendingCount / Math.max(1, this.strokeCount, pendingCount);
   }
 
-  /** Draws a zone's ink on a canvas that is in canvas coordinates. */
-  drawZone(canvas: SkCanvas, zone: Zone, view: SceneView): void {
-    const { scale } = this;
+  /** `transform` maps canvas pixels to the frame. */
+  drawZone(compositor: Compositor, zone: Zone, clip: Rect, transform: Transform): void {
     const layer = this.zones[zone];
-    const origin = ZONE_RECTS[zone];
-    const filter = view.pixelScale === scale ? FILTER_NEAREST : FILTER_LINEAR;
-    const mipmap = view.pixelScale / scale < MIPMAP_THRESHOLD ? MIPMAP_NEAREST : MIPMAP_NONE;
-    canvas.save();
-    canvas.translate(origin.x, origin.y);
-    canvas.scale(1 / scale, 1 / scale);
+    const origin = toPixelRect(ZONE_RECTS[zone], transform);
+    const tileTransform = { scale: transform.scale / this.scale, offsetX: origin.x, offsetY: origin.y };
+    const visibleTiles: PositionedImage[] = [];
     for (const tile of layer.tiles) {
-      const { rect } = tile.region;
       const image = layer.getImage(tile);
-      if (!image || !hasOverlap(rect, view.rect)) continue;
-      canvas.drawImageOptions(image, (rect.x - origin.x) * scale, (rect.y - origin.y) * scale, filter, mipmap);
+      const rect = tile.region.pixelRect;
+      if (image && hasOverlap(toPixelRect(rect, tileTransform), clip)) visibleTiles.push({ image, rect });
     }
-    canvas.restore();
+    compositor.drawTiles(clip, visibleTiles, tileTransform);
   }
 
   dispose(): void {

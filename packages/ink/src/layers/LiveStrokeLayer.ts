@@ -1,7 +1,7 @@
 import type { StrokeContent } from '@halfsies/shared';
 import type { SkImage } from '@shopify/react-native-skia';
 import { getBrushOpacity } from '../brushes';
-import { hasOverlap } from '../geometry/bounds';
+import { hasOverlap } from '../geometry/rect';
 import type { ChunkCursor } from '../geometry/chunks';
 import { Bitmap, type BoundedMark } from '../raster/Bitmap';
 import type { Painter } from '../raster/Painter';

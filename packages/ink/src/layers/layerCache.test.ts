@@ -2,15 +2,17 @@ import { expect, test } from 'vitest';
 import { captureScene, hashPixels, renderStrokes, showStrokes } from '../../test/pixels';
 import { skia } from '../../test/skia';
 import { createDashes, createStroke, getFigureEight, groupByZone } from '../../test/strokes';
+import { createPictureRenderer } from '../scene/createPictureRenderer';
 import { createScene } from '../scene/createScene';
+import { getCacheScale } from './layerCache';
 
 const strokes = [createStroke(getFigureEight(256, 256), { brush: 'airbrush', color: '#2563EB' }), ...createDashes(600)];
 const sourceScene = createScene(skia);
 showStrokes(sourceScene, strokes);
 const cache = sourceScene.exportCache('left');
 
-function openScene(currentStrokes) {
-  const scene = createScene(skia);
+function openScene(currentStrokes, scale = 1) {
+  const scene = createScene(skia, scale);
   scene.setStrokes(groupByZone(currentStrokes), []);
   return scene;
 }
@@ -44,8 +46,22 @@ test.each([
   ['is truncated', strokes, cache.slice(0, -1)],
   ['is empty', strokes, new Uint8Array()],
   ['has another version', strokes, cache.with(0, 255)],
+  ['has the 32-bit header of version 1', strokes, new Uint8Array(new Uint32Array(51).with(0, 1).buffer)],
 ])('a cache that %s is refused', (_, currentStrokes, bytes) => {
   expect(openScene(currentStrokes).importCache('left', bytes)).toBe(0);
+});
+
+test('a cache of another scale is refused', () => {
+  expect(openScene(strokes, 0.9999).importCache('left', cache)).toBe(0);
+});
+
+test('a picture renderer accepts a cache at the scale that it names', () => {
+  const scene = openScene(strokes, 0.3771);
+  scene.rasterize(Infinity);
+  const bytes = scene.exportCache('left');
+  const renderer = createPictureRenderer(skia, 0.15, getCacheScale(bytes));
+  renderer.setStrokes(groupByZone(strokes), []);
+  expect(renderer.importCache('left', bytes)).toBeGreaterThan(0);
 });
 
 test('a zone that is being baked has no cache', () => {

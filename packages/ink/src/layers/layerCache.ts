@@ -3,15 +3,18 @@ import { BYTES_PER_PIXEL, createImage, renderPixels } from '../raster/surfaces';
 import type { SkiaApi } from '../types';
 import type { Checkpoint, Tile } from './Tile';
 
-// Layout: 32-bit words `version, strokeCount, hash`, then `strokeCount, hasImage` per tile, then each image's RGBA.
+// Layout: doubles `version, scale, strokeCount, hash`, then `strokeCount, hasImage` per tile, then each image's RGBA.
 
 /** Increase this with any change to the layout, the tile size or a brush's pixels. */
-const CACHE_VERSION = 1;
-const HEADER_WORDS = 3;
+const CACHE_VERSION = 2;
+const HEADER_WORDS = 4;
 const WORDS_PER_TILE = 2;
+const BYTES_PER_WORD = Float64Array.BYTES_PER_ELEMENT;
 
 /** The latest strokes are left out and painted on import, so that undoing one neither is slow nor voids the cache. */
 const UNCACHED_STROKE_COUNT = 64;
+
+type LayerState = Readonly<{ tiles: readonly Tile[]; scale: number; strokes: readonly StrokeContent[] }>;
 
 /** FNV-1a over the id and point count of each stroke. */
 function hashStrokes(strokes: readonly StrokeContent[]): number {
@@ -24,19 +27,32 @@ function hashStrokes(strokes: readonly StrokeContent[]): number {
 }
 
 function getImageByteLength({ region }: Tile): number {
-  return region.width * region.height * BYTES_PER_PIXEL;
+  return region.pixelRect.width * region.pixelRect.height * BYTES_PER_PIXEL;
 }
 
-export function encodeLayerCache(skia: SkiaApi, tiles: readonly Tile[], strokes: readonly StrokeContent[]): Uint8Array {
+/** Returns no words if `bytes` is truncated or of another version. */
+function readWords(bytes: Uint8Array, wordCount: number): number[] {
+  if (bytes.length < wordCount * BYTES_PER_WORD) return [];
+  const words = [...new Float64Array(bytes.slice(0, wordCount * BYTES_PER_WORD).buffer)];
+  return words[0] === CACHE_VERSION ? words : [];
+}
+
+/** The scale that a cache was baked at, or 0 if it is unreadable. */
+export function getCacheScale(bytes: Uint8Array): number {
+  const [, scale = 0] = readWords(bytes, HEADER_WORDS);
+  return scale;
+}
+
+export function encodeLayerCache(skia: SkiaApi, { tiles, scale, strokes }: LayerState): Uint8Array {
   const cachedStrokes = strokes.slice(0, -UNCACHED_STROKE_COUNT);
-  const words = [CACHE_VERSION, cachedStrokes.length, hashStrokes(cachedStrokes)];
+  const words = [CACHE_VERSION, scale, cachedStrokes.length, hashStrokes(cachedStrokes)];
   const parts: Uint8Array[] = [];
   for (const tile of tiles) {
     const { strokeCount, image } = tile.findCheckpoint(cachedStrokes.length);
     words.push(strokeCount, image ? 1 : 0);
-    if (image) parts.push(renderPixels(skia, tile.region, (canvas) => canvas.drawImage(image, 0, 0)));
+    if (image) parts.push(renderPixels(skia, tile.region.pixelRect, (canvas) => canvas.drawImage(image, 0, 0)));
   }
-  parts.unshift(new Uint8Array(Uint32Array.from(words).buffer));
+  parts.unshift(new Uint8Array(Float64Array.from(words).buffer));
 
   const bytes = new Uint8Array(parts.reduce((byteLength, part) => byteLength + part.length, 0));
   let offset = 0;
@@ -47,17 +63,16 @@ export function encodeLayerCache(skia: SkiaApi, tiles: readonly Tile[], strokes:
   return bytes;
 }
 
-/** Returns undefined if `bytes` is truncated, of another version, or not of a prefix of `strokes`. */
+/** Returns undefined if `bytes` is truncated, of another version or scale, or not of a prefix of `strokes`. */
 export function decodeLayerCache(
   skia: SkiaApi,
-  tiles: readonly Tile[],
-  strokes: readonly StrokeContent[],
+  { tiles, scale, strokes }: LayerState,
   bytes: Uint8Array,
 ): { strokeCount: number; checkpoints: Map<Tile, Checkpoint> } | undefined {
-  let offset = (HEADER_WORDS + WORDS_PER_TILE * tiles.length) * Uint32Array.BYTES_PER_ELEMENT;
-  if (bytes.length < offset) return undefined;
-  const [version, strokeCount = 0, hash, ...tileWords] = new Uint32Array(bytes.slice(0, offset).buffer);
-  if (version !== CACHE_VERSION || hash !== hashStrokes(strokes.slice(0, strokeCount))) return undefined;
+  const wordCount = HEADER_WORDS + WORDS_PER_TILE * tiles.length;
+  const [, cacheScale, strokeCount = 0, hash, ...tileWords] = readWords(bytes, wordCount);
+  if (cacheScale !== scale || hash !== hashStrokes(strokes.slice(0, strokeCount))) return undefined;
+  let offset = wordCount * BYTES_PER_WORD;
   const inkedTiles = tiles.filter((_, index) => tileWords[WORDS_PER_TILE * index + 1] === 1);
   if (bytes.length !== inkedTiles.reduce((sum, tile) => sum + getImageByteLength(tile), offset)) return undefined;
 
@@ -65,7 +80,7 @@ export function decodeLayerCache(
     // A copy rather than a view: on phones, Skia reads a typed array's whole buffer.
     const data = bytes.slice(offset, offset + getImageByteLength(tile));
     offset += data.length;
-    return createImage(skia, tile.region, data);
+    return createImage(skia, tile.region.pixelRect, data);
   }
 
   const checkpoints = new Map<Tile, Checkpoint>(

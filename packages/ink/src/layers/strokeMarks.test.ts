@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { getStrokeArbitrary } from '../../test/strokes';
-import { containsRect } from '../geometry/bounds';
+import { containsRect } from '../geometry/rect';
 import { getStrokeBounds, readMarks } from './strokeMarks';
 
 test("a stroke's bounds contain all of its marks", () => {

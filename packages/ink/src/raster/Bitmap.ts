@@ -1,9 +1,9 @@
 import type { Rect } from '@halfsies/shared';
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
 import type { Mark } from '../brushes/types';
-import { getUnion } from '../geometry/bounds';
+import { getUnion } from '../geometry/rect';
 import type { Painter } from './Painter';
-import { getPixelRect, type Region } from './Region';
+import { getTouchedPixels, type Region } from './Region';
 import { createSurface } from './surfaces';
 
 /** A mark with its bounds in canvas coordinates. */
@@ -20,7 +20,7 @@ export class Bitmap {
     private readonly region: Region,
     initialImage?: SkImage,
   ) {
-    this.surface = createSurface(painter.skia, region);
+    this.surface = createSurface(painter.skia, region.pixelRect);
     this.canvas = this.surface.getCanvas();
     if (initialImage) painter.copyImage(this.canvas, initialImage);
   }
@@ -36,7 +36,7 @@ export class Bitmap {
   mergeOverlay(opacity: number): void {
     if (!this.overlay) return;
     const image = this.overlay.bitmap.takeSnapshot();
-    this.painter.blendImage(this.canvas, image, getPixelRect(this.region, this.overlay.bounds), opacity);
+    this.painter.blendImage(this.canvas, image, getTouchedPixels(this.region, this.overlay.bounds), opacity);
     image.dispose();
     this.overlay.bitmap.dispose();
     this.overlay = undefined;

@@ -1,8 +1,17 @@
 import type { Rect } from '@halfsies/shared';
-import type { SkCanvas, SkImage, SkPaint, SkPathBuilder, SkPoint, StrokeCap } from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkColor,
+  SkImage,
+  SkPaint,
+  SkPathBuilder,
+  SkPoint,
+  StrokeCap,
+} from '@shopify/react-native-skia';
 import type { Mark } from '../brushes/types';
-import { inflateRect, type Coordinates } from '../geometry/bounds';
+import type { Coordinates } from '../geometry/bounds';
 import { cropPolyline, cropPositions } from '../geometry/crop';
+import { inflateRect } from '../geometry/rect';
 import type { SkiaApi } from '../types';
 import { BrushTextures } from './BrushTextures';
 import { EDGE_PIXELS, type Region } from './Region';
@@ -47,6 +56,7 @@ export class Painter {
   private readonly textures: BrushTextures;
   private readonly pathBuilder: SkPathBuilder;
   private readonly paints: Record<'line' | 'grain' | 'erase' | 'specks' | 'copy' | 'blend', SkPaint>;
+  private readonly parsedColors = new Map<string, SkColor>();
 
   constructor(readonly skia: SkiaApi) {
     this.textures = new BrushTextures(skia);
@@ -79,7 +89,7 @@ export class Painter {
       // Grain is translucent, so round caps would overlap in a dark spot where two chunks meet.
       paint.setStrokeCap(coordinates.length === 2 ? CAP_ROUND : CAP_BUTT);
     } else {
-      paint.setColor(this.skia.Color(color));
+      paint.setColor(this.parseColor(color));
     }
 
     canvas.save();
@@ -108,6 +118,12 @@ export class Painter {
     Object.values(this.paints).forEach((paint) => paint.dispose());
     this.pathBuilder.dispose();
     this.textures.dispose();
+  }
+
+  private parseColor(color: string): SkColor {
+    const parsedColor = this.parsedColors.get(color) ?? this.skia.Color(color);
+    this.parsedColors.set(color, parsedColor);
+    return parsedColor;
   }
 
   private drawPolyline(canvas: SkCanvas, coordinates: Coordinates, paint: SkPaint): void {

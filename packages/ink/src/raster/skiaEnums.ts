@@ -20,7 +20,6 @@ export const BLEND_SOURCE_IN: BlendMode.SrcIn = 5;
 export const CAP_BUTT: StrokeCap.Butt = 0;
 export const CAP_ROUND: StrokeCap.Round = 1;
 export const CAP_SQUARE: StrokeCap.Square = 2;
-export const CLIP_DIFFERENCE: ClipOp.Difference = 0;
 export const CLIP_INTERSECT: ClipOp.Intersect = 1;
 export const COLOR_RGBA: ColorType.RGBA_8888 = 4;
 export const FILTER_LINEAR: FilterMode.Linear = 1;

@@ -1,6 +1,6 @@
 import type { SkCanvas, SkImage, SkSurface } from '@shopify/react-native-skia';
+import type { Size } from '../geometry/rect';
 import type { Pixels, SkiaApi } from '../types';
-import type { Size } from '../view/geometry';
 import { ALPHA_PREMULTIPLIED, COLOR_RGBA } from './skiaEnums';
 
 export const BYTES_PER_PIXEL = 4;
@@ -29,6 +29,14 @@ export function renderPixels(skia: SkiaApi, { width, height }: Size, draw: (canv
   surface.dispose();
   if (!(data instanceof Uint8Array)) throw new Error(`Failed to read the pixels of a ${width}x${height} surface`);
   return data as Pixels['data'];
+}
+
+/** Returns premultiplied RGBA. On phones use `renderPixels`, because reading an image there opens a GPU context. */
+export function readImagePixels(image: SkImage): Pixels {
+  const size = { width: image.width(), height: image.height() };
+  const data = image.readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
+  if (!(data instanceof Uint8Array)) throw new Error(`Failed to read a ${size.width}x${size.height} image`);
+  return { ...size, data: data as Pixels['data'] };
 }
 
 export function createImage(skia: SkiaApi, { width, height }: Size, data: Uint8Array): SkImage {

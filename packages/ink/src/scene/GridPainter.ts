@@ -1,8 +1,9 @@
-import type { SkCanvas, SkPaint, SkShader } from '@shopify/react-native-skia';
+import type { Rect } from '@halfsies/shared';
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { Transform } from '../geometry/transform';
 import { ResourceCache } from '../raster/ResourceCache';
-import { FILTER_LINEAR, MIPMAP_NONE, TILE_REPEAT } from '../raster/skiaEnums';
 import { renderImage } from '../raster/surfaces';
-import type { Grid, GridType, SkiaApi } from '../types';
+import type { Compositor, Grid, GridType, SkiaApi } from '../types';
 
 /** A mid-tone, which shows on paper and on the neon ground. */
 const LINE_COLOR = '#8F86AD66';
@@ -31,43 +32,33 @@ const CELL_PAINTERS: Record<Exclude<GridType, 'none'>, DrawCell> = {
 
 /** Draws a grid as one repeating cell at the screen's resolution, so its cost does not depend on the line count. */
 export class GridPainter {
-  private readonly shaders = new ResourceCache<SkShader>();
+  private readonly cellImages = new ResourceCache<SkImage>();
 
   constructor(private readonly skia: SkiaApi) {}
 
-  /** Fills the clip of a canvas that is in canvas coordinates. */
-  drawGrid(canvas: SkCanvas, { type, spacing }: Grid, pixelScale: number): void {
+  /** `transform` maps canvas pixels to the frame. */
+  drawGrid(compositor: Compositor, { type, spacing }: Grid, clip: Rect, transform: Transform): void {
+    const pixelScale = transform.scale;
     if (type === 'none' || pixelScale <= 0) return;
     const doublingCount = Math.max(0, Math.ceil(Math.log2(MIN_CELL_PIXELS / (spacing * pixelScale))));
-    const height = spacing * 2 ** doublingCount;
+    const height = spacing * 2 ** doublingCount * pixelScale;
     const width = type === 'isometric' ? height * Math.sqrt(3) : height;
-    const cell = {
-      width: Math.round(width * pixelScale),
-      height: Math.round(height * pixelScale),
-      lineWidth: pixelScale > 1.5 ? 2 : 1.1,
-    };
+    const cell = { width: Math.round(width), height: Math.round(height), lineWidth: pixelScale > 1.5 ? 2 : 1.1 };
     const key = `${type} ${cell.width} ${cell.height} ${cell.lineWidth}`;
-    const paint = this.skia.Paint();
-    paint.setShader(this.shaders.getOrCreate(key, cell.width * cell.height, () => this.createShader(type, cell)));
-    canvas.save();
-    canvas.scale(width / cell.width, height / cell.height);
-    canvas.drawPaint(paint);
-    canvas.restore();
-    paint.dispose();
+    const image = this.cellImages.getOrCreate(key, cell.width * cell.height, () => this.renderCell(type, cell));
+    compositor.fillPattern(clip, { image, rect: { x: transform.offsetX, y: transform.offsetY, width, height } });
   }
 
   dispose(): void {
-    this.shaders.dispose();
+    this.cellImages.dispose();
   }
 
-  private createShader(type: keyof typeof CELL_PAINTERS, cell: Cell): SkShader {
+  private renderCell(type: keyof typeof CELL_PAINTERS, cell: Cell): SkImage {
     const paint = this.skia.Paint();
     paint.setColor(this.skia.Color(type === 'dot' ? DOT_COLOR : LINE_COLOR));
     paint.setStrokeWidth(cell.lineWidth);
     const image = renderImage(this.skia, cell, (canvas) => CELL_PAINTERS[type](canvas, cell, paint));
-    const shader = image.makeShaderOptions(TILE_REPEAT, TILE_REPEAT, FILTER_LINEAR, MIPMAP_NONE);
-    image.dispose();
     paint.dispose();
-    return shader;
+    return image;
   }
 }

@@ -14,15 +14,15 @@ function alignScale(scale: number): number {
   throw new RangeError(`Expected a scale from ${MIN_SCALE} to ${MAX_SCALE}, received ${scale}`);
 }
 
-/** Strokes are baked at `bakeScale` and resampled to `outputScale`. `importCache` needs a `bakeScale` of 1. */
-export function createPictureRenderer(skia: SkiaApi, outputScale: number, bakeScale = outputScale): PictureRenderer {
+/** With `cacheScale`, strokes are baked at that scale, as `importCache` requires, and resampled to `outputScale`. */
+export function createPictureRenderer(skia: SkiaApi, outputScale: number, cacheScale?: number): PictureRenderer {
   const scale = alignScale(outputScale);
-  const layerScale = alignScale(bakeScale);
   const width = Math.round(CANVAS_WIDTH * scale);
   const height = Math.round(CANVAS_HEIGHT * scale);
   const painter = new Painter(skia);
-  const tileSize = TILE_SIZE * Math.ceil(layerScale);
-  const layer = new InkLayer(painter, CANVAS_RECT, layerScale, { tileSize, savesCheckpoints: false });
+  // A cache has a scene's tiles. Otherwise they can be larger, so that fewer strokes are painted on more than one.
+  const tileSize = cacheScale ? undefined : TILE_SIZE * Math.ceil(scale);
+  const layer = new InkLayer(painter, CANVAS_RECT, cacheScale ?? scale, { tileSize, savesCheckpoints: false });
   let content = EMPTY_CONTENT;
 
   return {
@@ -37,13 +37,12 @@ export function createPictureRenderer(skia: SkiaApi, outputScale: number, bakeSc
 
     getProgress: () => layer.getProgress(),
 
-    importCache: (zone, bytes) => (layerScale === 1 ? layer.zones[zone].baked.importCache(bytes) : 0),
+    importCache: (zone, bytes) => layer.zones[zone].baked.importCache(bytes),
 
     readPixels(top = 0, maxRowCount = height) {
       const rowCount = Math.min(maxRowCount, height - top);
-      const rect = { ...CANVAS_RECT, y: top / scale, height: rowCount / scale };
-      const data = readLayerPixels(skia, layer, content, { rect, scale, width, height: rowCount });
-      return { width, height: rowCount, data };
+      const pixelRect = { x: 0, y: top, width, height: rowCount };
+      return { width, height: rowCount, data: readLayerPixels(skia, layer, content, { pixelRect, scale }) };
     },
 
     dispose() {

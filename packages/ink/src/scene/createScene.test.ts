@@ -1,8 +1,10 @@
+import { CANVAS_RECT } from '@halfsies/shared';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import {
   captureScene,
   countColors,
+  createView,
   getColor,
   getInkOpacity,
   hashPixels,
@@ -64,6 +66,53 @@ test('getColorAt returns the ink at the nearest position on the canvas', () => {
   expect(scene.getColorAt(2500.5, 1400)).toBe('#1A2B3C');
 });
 
+describe.each([0.3771, 0.6365, 0.955])('a scene that is baked at scale %d', (scale) => {
+  const fullWidthLines = [
+    createStroke([
+      [0, 700],
+      [999, 700],
+    ]),
+    createStroke(
+      [
+        [1000, 700],
+        [1999, 700],
+      ],
+      { zone: 'right' },
+    ),
+  ];
+
+  beforeEach(() => {
+    scene.dispose();
+    scene = createScene(skia, scale);
+  });
+
+  test('has no seam between tiles, at the divider or at the edges', () => {
+    showStrokes(scene, fullWidthLines);
+    const picture = captureScene(scene, { view: createView(CANVAS_RECT, scale) });
+    const row = Array.from({ length: picture.width }, (_, x) => getColor(picture, x, Math.round(700 * scale)));
+    expect(new Set(row)).toEqual(new Set(['#000000']));
+  });
+
+  test('gives getColorAt the ink in the last pixel', () => {
+    showStrokes(scene, [createStroke([[1999, 1399]], { zone: 'right', color: '#1a2b3c' })]);
+    expect(scene.getColorAt(2000, 1400)).toBe('#1A2B3C');
+  });
+
+  test('gives getColorAt the exact color of a thin line in the detail view', () => {
+    scene.setDetailView(createView({ x: 80, y: 80, width: 40, height: 40 }, 6));
+    showStrokes(scene, [
+      createStroke(
+        [
+          [90, 100],
+          [110, 100],
+        ],
+        { size: 1, color: '#1a2b3c' },
+      ),
+    ]);
+    expect(scene.getColorAt(100, 100.5)).toBe('#1A2B3C');
+  });
+});
+
 describe('grid', () => {
   const rect = { x: 0, y: 0, width: 100, height: 100 };
 
@@ -71,7 +120,7 @@ describe('grid', () => {
     test.each([0.2, 1, 4])('shows on both grounds at scale %d', (pixelScale) => {
       for (const strokes of [[], [distantNeon]]) {
         showStrokes(scene, strokes);
-        const { data } = captureScene(scene, { view: { rect, pixelScale }, grid: { type, spacing: 16 } });
+        const { data } = captureScene(scene, { view: createView(rect, pixelScale), grid: { type, spacing: 16 } });
         const levels = new Set(data.filter((_, index) => index % 4 === 1));
         expect(Math.max(...levels) - Math.min(...levels)).toBeGreaterThan(18);
       }
@@ -79,13 +128,13 @@ describe('grid', () => {
   });
 
   test.each([16, 24, 32])('has lines %i pixels apart', (spacing) => {
-    const picture = captureScene(scene, { view: { rect, pixelScale: 1 }, grid: { type: 'square', spacing } });
+    const picture = captureScene(scene, { view: createView(rect), grid: { type: 'square', spacing } });
     const hasLine = [1, 1.5, 2, 2.5, 3].map((cellCount) => getColor(picture, cellCount * spacing, 8) !== PAPER_COLOR);
     expect(hasLine).toEqual([true, false, true, false, true]);
   });
 
   test('shows with the ground half-way through an erase', () => {
-    const options = { view: { rect, pixelScale: 1 }, grid: { type: 'square', spacing: 16 } };
+    const options = { view: createView(rect), grid: { type: 'square', spacing: 16 } };
     showStrokes(scene, [distantNeon]);
     const expectedHash = hashPixels(captureScene(scene, options));
     showStrokes(
@@ -98,7 +147,7 @@ describe('grid', () => {
 });
 
 describe('zoom', () => {
-  const view = { rect: { x: 80, y: 80, width: 40, height: 40 }, pixelScale: 6 };
+  const view = createView({ x: 80, y: 80, width: 40, height: 40 }, 6);
   const dot = createStroke([[100, 100]]);
 
   function countEdgePixels() {
@@ -126,7 +175,7 @@ describe('zoom', () => {
   test('a pan beyond the detail view shows translucent ink exactly once on both sides of its edge', () => {
     scene.setDetailView(view);
     showStrokes(scene, [createStroke(getFigureEight(120, 100), { brush: 'highlighter', size: 64 })]);
-    const picture = captureScene(scene, { view: { ...view, rect: { ...view.rect, x: 100 } } });
+    const picture = captureScene(scene, { view: createView({ ...view.rect, x: 100 }, 6) });
     for (const x of [60, 119, 120, 180]) expect(getInkOpacity(picture, x, 120)).toBeCloseTo(0.35, 2);
   });
 });

@@ -1,11 +1,10 @@
-import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH, clamp, type Zone } from '@halfsies/shared';
-import type { SkCanvas } from '@shopify/react-native-skia';
+import { CANVAS_RECT, clamp, type Rect, type Zone } from '@halfsies/shared';
 import { colord } from 'colord';
-import { containsRect } from '../geometry/bounds';
+import { containsPoint, containsRect, intersectRects, subtractRect } from '../geometry/rect';
+import { toPixelRect, type Transform } from '../geometry/transform';
 import { InkLayer } from '../layers/InkLayer';
 import { Painter } from '../raster/Painter';
-import { CLIP_DIFFERENCE, CLIP_INTERSECT } from '../raster/skiaEnums';
-import type { Scene, SceneView, SkiaApi } from '../types';
+import type { Compositor, Scene, SkiaApi } from '../types';
 import { GridPainter } from './GridPainter';
 import { drawOverGround, EMPTY_CONTENT } from './ground';
 import { readLayerPixels } from './readLayerPixels';
@@ -13,8 +12,13 @@ import { readLayerPixels } from './readLayerPixels';
 /** Up to this magnification the base layer looks sharp. */
 const MAX_MAGNIFICATION = 1.1;
 
-/** A scene that is only ever shown small is cheaper with a lower `baseScale`. Its caches suit no other scale. */
-export function createScene(skia: SkiaApi, baseScale = 1): Scene {
+/** The base layer holds the whole canvas, so its memory grows with the square of its scale. */
+const MAX_BASE_SCALE = 1;
+const MIN_BASE_SCALE = 0.1;
+
+/** The whole canvas is baked at `initialPixelScale`, so that the first view is drawn without resampling. */
+export function createScene(skia: SkiaApi, initialPixelScale = 1): Scene {
+  const baseScale = clamp(initialPixelScale, MIN_BASE_SCALE, MAX_BASE_SCALE);
   const painter = new Painter(skia);
   const gridPainter = new GridPainter(skia);
   const baseLayer = new InkLayer(painter, CANVAS_RECT, baseScale);
@@ -28,15 +32,13 @@ export function createScene(skia: SkiaApi, baseScale = 1): Scene {
     detailLayer = layer;
   }
 
-  function drawInk(canvas: SkCanvas, zone: Zone, view: SceneView): void {
-    if (detailLayer && view.pixelScale > MAX_MAGNIFICATION * baseScale) {
-      canvas.save();
-      canvas.clipRect(detailLayer.rect, CLIP_INTERSECT, false);
-      detailLayer.drawZone(canvas, zone, view);
-      canvas.restore();
-      canvas.clipRect(detailLayer.rect, CLIP_DIFFERENCE, false);
+  function drawInk(compositor: Compositor, zone: Zone, clip: Rect, transform: Transform): void {
+    if (!detailLayer || transform.scale <= MAX_MAGNIFICATION * baseScale) {
+      return baseLayer.drawZone(compositor, zone, clip, transform);
     }
-    baseLayer.drawZone(canvas, zone, view);
+    const detailRect = toPixelRect(detailLayer.rect, transform);
+    detailLayer.drawZone(compositor, zone, intersectRects(clip, detailRect), transform);
+    for (const margin of subtractRect(clip, detailRect)) baseLayer.drawZone(compositor, zone, margin, transform);
   }
 
   return {
@@ -45,7 +47,7 @@ export function createScene(skia: SkiaApi, baseScale = 1): Scene {
       for (const layer of [baseLayer, detailLayer, nextDetailLayer]) layer?.setStrokes(finished, live);
     },
 
-    setDetailView({ rect, pixelScale }) {
+    setDetailView({ rect, transform: { scale: pixelScale } }) {
       const coversView = (layer?: InkLayer) => layer?.scale === pixelScale && containsRect(layer.rect, rect);
       if (coversView(nextDetailLayer)) return;
       nextDetailLayer?.dispose();
@@ -70,18 +72,21 @@ export function createScene(skia: SkiaApi, baseScale = 1): Scene {
 
     getBakeRevision: () => baseLayer.revision + (detailLayer?.revision ?? 0),
 
-    draw(canvas, { view, grid, vacantZone }) {
-      drawOverGround(skia, canvas, { ...content, vacantZone }, (zone) => {
-        if (grid) gridPainter.drawGrid(canvas, grid, view.pixelScale);
-        drawInk(canvas, zone, view);
+    draw(compositor, { view, grid, vacantZone }) {
+      drawOverGround(compositor, { ...content, vacantZone }, view, (zone, clip) => {
+        if (grid) gridPainter.drawGrid(compositor, grid, clip, view.transform);
+        drawInk(compositor, zone, clip, view.transform);
       });
     },
 
     getColorAt(x, y) {
-      const column = clamp(Math.floor(x), 0, CANVAS_WIDTH - 1);
-      const row = clamp(Math.floor(y), 0, CANVAS_HEIGHT - 1);
-      const region = { rect: { x: column, y: row, width: 1, height: 1 }, scale: 1, width: 1, height: 1 };
-      const [r = 0, g = 0, b = 0] = readLayerPixels(skia, baseLayer, content, region);
+      const layer = detailLayer && containsPoint(detailLayer.rect, { x, y }) ? detailLayer : baseLayer;
+      const { scale } = layer;
+      const { width, height } = toPixelRect(CANVAS_RECT, { scale, offsetX: 0, offsetY: 0 });
+      const column = clamp(Math.floor(x * scale), 0, width - 1);
+      const row = clamp(Math.floor(y * scale), 0, height - 1);
+      const pixelRect = { x: column, y: row, width: 1, height: 1 };
+      const [r = 0, g = 0, b = 0] = readLayerPixels(skia, layer, content, { pixelRect, scale });
       return colord({ r, g, b }).toHex().toUpperCase();
     },
 

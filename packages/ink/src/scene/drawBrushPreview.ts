@@ -51,7 +51,11 @@ export function drawBrushPreview(skia: SkiaApi, canvas: SkCanvas, options: Brush
   const bitmapWidth = Math.ceil((BITMAP_HEIGHT * width) / height);
   const rect = { x: 0, y: 0, width: bitmapWidth / scale, height: BITMAP_HEIGHT / scale };
   const painter = new Painter(skia);
-  const bitmap = new Bitmap(painter, { rect, scale, width: bitmapWidth, height: BITMAP_HEIGHT });
+  const bitmap = new Bitmap(painter, {
+    rect,
+    scale,
+    pixelRect: { x: 0, y: 0, width: bitmapWidth, height: BITMAP_HEIGHT },
+  });
   for (const stroke of getSampleStrokes(brush, color, rect)) paintStroke(bitmap, stroke, scale);
 
   const image = bitmap.takeSnapshot();

@@ -1,7 +1,7 @@
-import { ZONE_RECTS, ZONES, type StrokeContent, type Zone } from '@halfsies/shared';
-import type { SkCanvas } from '@shopify/react-native-skia';
-import { CLIP_INTERSECT } from '../raster/skiaEnums';
-import type { SkiaApi, ZoneStrokes } from '../types';
+import { ZONE_RECTS, ZONES, type Rect, type StrokeContent, type Zone } from '@halfsies/shared';
+import { intersectRects } from '../geometry/rect';
+import { toPixelRect } from '../geometry/transform';
+import type { Compositor, SceneView, ZoneStrokes } from '../types';
 
 export const PAPER_COLOR = '#FFFFFF';
 export const NEON_GROUND_COLOR = '#332E4D';
@@ -25,18 +25,16 @@ function getGroundColor({ finished, live, vacantZone }: SceneContent, zone: Zone
   return zone === vacantZone ? VACANT_PAPER_COLOR : PAPER_COLOR;
 }
 
-/** Fills each zone with its ground, then calls `drawZone` with the canvas clipped to that zone. */
+/** Fills the visible part of each zone with its ground, then calls `drawZone` with that part's pixels as `clip`. */
 export function drawOverGround(
-  skia: SkiaApi,
-  canvas: SkCanvas,
+  compositor: Compositor,
   content: SceneContent,
-  drawZone: (zone: Zone) => void,
+  view: SceneView,
+  drawZone: (zone: Zone, clip: Rect) => void,
 ): void {
   for (const zone of ZONES) {
-    canvas.save();
-    canvas.clipRect(ZONE_RECTS[zone], CLIP_INTERSECT, false);
-    canvas.drawColor(skia.Color(getGroundColor(content, zone)));
-    drawZone(zone);
-    canvas.restore();
+    const clip = toPixelRect(intersectRects(ZONE_RECTS[zone], view.rect), view.transform);
+    compositor.fillRects([clip], getGroundColor(content, zone));
+    drawZone(zone, clip);
   }
 }

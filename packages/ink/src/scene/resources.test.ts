@@ -1,8 +1,9 @@
 import { BRUSHES, VALUES_PER_POINT } from '@halfsies/shared';
 import { expect, test } from 'vitest';
-import { captureScene, showStrokes, TEST_RECT } from '../../test/pixels';
+import { captureScene, createView, showStrokes, TEST_RECT } from '../../test/pixels';
 import { spyOnSkia } from '../../test/spyOnSkia';
 import { createDashes, createStroke, getFigureEight } from '../../test/strokes';
+import { composeOnCanvas } from '../raster/composeOnCanvas';
 import { renderPixels } from '../raster/surfaces';
 import { createPictureRenderer } from './createPictureRenderer';
 import { createScene } from './createScene';
@@ -19,7 +20,7 @@ function countDrawingCalls(strokeCount, initialPointCount) {
   const stroke = createStroke(getFigureEight(256, 256, initialPointCount + 60), { brush: 'spray' });
   function drawFrame(pointCount) {
     showStrokes(scene, finished, [{ ...stroke, points: stroke.points.slice(0, pointCount * VALUES_PER_POINT) }]);
-    scene.draw(canvas, { view: { rect: TEST_RECT, pixelScale: 1 } });
+    composeOnCanvas(skia, canvas, (compositor) => scene.draw(compositor, { view: createView(TEST_RECT) }));
   }
   drawFrame(initialPointCount);
   return countCalls(() => {
@@ -49,12 +50,12 @@ test('a scene disposes of every Skia object that it made', () => {
   const { skia, undisposedObjects } = spyOnSkia();
   const scene = createScene(skia);
   const strokes = [...strokeOfEachBrush, ...createDashes(400)];
-  scene.setDetailView({ rect: TEST_RECT, pixelScale: 1.5 });
+  scene.setDetailView(createView(TEST_RECT, 1.5));
   for (let count = 0; count <= strokes.length; count += 5) showStrokes(scene, strokes.slice(0, count));
   scene.exportCache('left');
   showStrokes(scene, strokes.slice(10, -100), strokeOfEachBrush);
   captureScene(scene, { grid: { type: 'dot', spacing: 16 } });
-  scene.setDetailView({ rect: TEST_RECT, pixelScale: 2 });
+  scene.setDetailView(createView(TEST_RECT, 2));
   scene.rasterize(0);
   expect(undisposedObjects.size).toBeGreaterThan(0);
   scene.dispose();

@@ -1,3 +1,2 @@
-export * from './geometry';
 export { STAGE_PADDING } from './stageLayout';
 export * from './viewport';

@@ -1,5 +1,6 @@
 import { CANVAS_HEIGHT, CANVAS_WIDTH, clamp, type Rect } from '@halfsies/shared';
-import type { Size, Transform } from './geometry';
+import type { Size } from '../geometry/rect';
+import type { Transform } from '../geometry/transform';
 
 export const STAGE_PADDING = 8;
 

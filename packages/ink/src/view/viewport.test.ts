@@ -1,7 +1,8 @@
 import { CANVAS_RECT, ZONE_RECTS, ZONES } from '@halfsies/shared';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { getRectCenter, intersectRects, toCanvasPoint } from './geometry';
+import { getRectCenter, intersectRects } from '../geometry/rect';
+import { toCanvasPoint } from '../geometry/transform';
 import { applyViewStep, computeViewport } from './viewport';
 
 const PORTRAIT_STAGE = { width: 390, height: 640 };

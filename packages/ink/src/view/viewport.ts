@@ -1,13 +1,6 @@
 import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH, clamp, ZONE_WIDTH, type Rect, type Zone } from '@halfsies/shared';
-import {
-  getRectCenter,
-  intersectRects,
-  toCanvasPoint,
-  toCanvasRect,
-  type Point,
-  type Size,
-  type Transform,
-} from './geometry';
+import { getRectCenter, intersectRects, type Point, type Size } from '../geometry/rect';
+import { toCanvasPoint, toCanvasRect, type Transform } from '../geometry/transform';
 import { computeSplitLayout, STAGE_PADDING, type SplitLayout } from './stageLayout';
 
 export type ViewPreset = 'half' | 'both';

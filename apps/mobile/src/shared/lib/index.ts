@@ -6,7 +6,6 @@ export * from './imageOutput';
 export * from './layerCaches';
 export * from './loadSkia';
 export * from './navigation';
-export * from './recordPicture';
 export * from './renderPicture';
 export * from './renderPreviewUri';
 export * from './roomMembers';

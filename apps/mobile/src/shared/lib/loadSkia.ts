@@ -1,6 +1,6 @@
-import { Skia, SkiaPictureView } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import type { SkiaModule } from './skiaContext';
 
 export function loadSkia(): Promise<SkiaModule> {
-  return Promise.resolve({ Skia, SkiaPictureView });
+  return Promise.resolve({ Skia });
 }

@@ -1,7 +1,6 @@
 import { withPremultipliedSurfaces } from '@halfsies/ink';
 import wasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import type { SkiaModule } from './skiaContext';
-import { withWebGlCleanup } from './withWebGlCleanup';
 
 async function downloadWasm(): Promise<Blob> {
   const response = await fetch(wasmUrl);
@@ -19,7 +18,7 @@ export async function loadSkia(): Promise<SkiaModule> {
   const objectUrl = URL.createObjectURL(wasm);
   await LoadSkiaWeb({ locateFile: () => objectUrl });
   URL.revokeObjectURL(objectUrl);
-  globalThis.CanvasKit = withWebGlCleanup(withPremultipliedSurfaces(CanvasKit));
-  const { Skia, SkiaPictureView } = await import('@shopify/react-native-skia');
-  return { Skia, SkiaPictureView };
+  globalThis.CanvasKit = withPremultipliedSurfaces(CanvasKit);
+  const { Skia } = await import('@shopify/react-native-skia');
+  return { Skia };
 }

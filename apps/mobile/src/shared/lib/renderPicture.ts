@@ -1,4 +1,10 @@
-import { createPictureRenderer, type PictureRenderer, type SkiaApi, type ZoneStrokes } from '@halfsies/ink';
+import {
+  createPictureRenderer,
+  getCacheScale,
+  type PictureRenderer,
+  type SkiaApi,
+  type ZoneStrokes,
+} from '@halfsies/ink';
 import { createPngEncoder } from './createPngEncoder';
 import type { LayerCaches } from './layerCaches';
 import type { PngEncoder } from './pngEncoder';
@@ -50,12 +56,13 @@ export async function renderPng(
   options: JobOptions,
 ): Promise<Uint8Array> {
   // Shrinking a large room's cached layers is much faster than painting its strokes.
-  const caches = scale <= 1 ? await layerCaches.readRoom(code) : undefined;
-  const renderer = createPictureRenderer(skia, scale, caches?.size ? 1 : scale);
+  const caches = await layerCaches.readRoom(code);
+  const cacheScale = [...caches.values()].map(getCacheScale).find((candidate) => candidate >= scale);
+  const renderer = createPictureRenderer(skia, scale, cacheScale);
   let encoder: PngEncoder;
   try {
     renderer.setStrokes(strokes, []);
-    caches?.forEach((bytes, zone) => renderer.importCache(zone, bytes));
+    caches.forEach((bytes, zone) => renderer.importCache(zone, bytes));
     await rasterizeInSlices(renderer, options);
     encoder = createPngEncoder(renderer.size);
     await copyPixelsInSlices(renderer, encoder, options.signal);

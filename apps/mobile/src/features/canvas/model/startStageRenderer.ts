@@ -3,8 +3,8 @@ import type { RoomSession } from '@halfsies/sync';
 import { createFrameLoop, type LayerCaches } from '#shared/lib';
 import { usePreferencesStore } from '#shared/model';
 import type { SkiaSurfaceHandle } from '#shared/ui';
+import { createSceneView, drawStage } from '../lib/drawStage';
 import { findVacantZone } from '../lib/findVacantZone';
-import { createSceneView, StagePainter } from '../lib/StagePainter';
 import { SceneCache } from './SceneCache';
 import type { ViewportStore } from './viewportStore';
 
@@ -31,8 +31,7 @@ const CACHE_SAVE_DELAY_MS = 300;
 /** Draws a frame whenever the ink, the view or the grid changes. React is not involved. */
 export function startStageRenderer(options: Options): StageRenderer {
   const { skia, surface, session, layerCaches, viewportStore, onProgress } = options;
-  const scene = createScene(skia);
-  const painter = new StagePainter(skia, scene);
+  const scene = createScene(skia, createSceneView(viewportStore.getState().viewport).transform.scale);
   const cache = new SceneCache(scene, layerCaches, session.code);
   /** Null when something other than the bake has changed since the last presented frame. */
   let presentedRevision: number | null = null;
@@ -45,7 +44,7 @@ export function startStageRenderer(options: Options): StageRenderer {
     const { viewport, isMoving } = viewportStore.getState();
     scene.setStrokes(strokes, liveStrokes);
     if (isHydrated) cache.importLayers();
-    if (!isMoving) scene.setDetailView(createSceneView(viewport.transform, viewport.visibleRect));
+    if (!isMoving) scene.setDetailView(createSceneView(viewport));
     const budgetMs = isMoving || liveStrokes.length > 0 ? ANIMATING_BUDGET_MS : STATIC_BUDGET_MS;
     const hasPendingWork = scene.rasterize(cache.isLoading ? 0 : budgetMs);
 
@@ -59,15 +58,16 @@ export function startStageRenderer(options: Options): StageRenderer {
   function presentScene(): void {
     const sessionState = session.state.getState();
     const { gridType, gridSpacing } = usePreferencesStore.getState();
+    const { stage, viewport } = viewportStore.getState();
     const content = {
-      viewport: viewportStore.getState().viewport,
+      viewport,
       grid: { type: gridType, spacing: gridSpacing },
       vacantZone: findVacantZone(sessionState),
       partnerStrokes: session
         .getLiveStrokes()
         .filter(({ content, isStalled }) => !isStalled && content.zone !== sessionState.room?.zone),
     };
-    surface.presentFrame((canvas) => painter.drawStage(canvas, content));
+    surface.presentFrame(stage, (compositor) => drawStage(compositor, scene, content));
     presentedRevision = scene.getBakeRevision();
   }
 
@@ -100,7 +100,6 @@ export function startStageRenderer(options: Options): StageRenderer {
       for (const unsubscribe of subscriptions) unsubscribe();
       loop.stop();
       clearTimeout(saveTimer);
-      painter.dispose();
       scene.dispose();
     },
   };

@@ -1,5 +1,5 @@
 import { createScene, type ReplayTimeline, type SkiaApi } from '@halfsies/ink';
-import { CANVAS_RECT, ZONE_WIDTH } from '@halfsies/shared';
+import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH } from '@halfsies/shared';
 import { PixelRatio } from 'react-native';
 import { createFrameLoop } from '#shared/lib';
 import type { SkiaSurfaceHandle } from '#shared/ui';
@@ -18,11 +18,10 @@ const RASTER_BUDGET_MS = 10;
 
 /** Advances the playback and draws its frames. Returns a function that stops it. */
 export function startReplayRenderer({ skia, surface, width, timeline, playback }: Options): () => void {
-  // Each zone covers a whole number of device pixels.
-  const pixelScale = Math.ceil((width * PixelRatio.get()) / 2) / ZONE_WIDTH;
+  const pixelScale = (width * PixelRatio.get()) / CANVAS_WIDTH;
   const scene = createScene(skia, pixelScale);
-  const scale = pixelScale / PixelRatio.get();
-  const view = { rect: CANVAS_RECT, pixelScale };
+  const size = { width, height: (width * CANVAS_HEIGHT) / CANVAS_WIDTH };
+  const view = { rect: CANVAS_RECT, transform: { scale: pixelScale, offsetX: 0, offsetY: 0 } };
   let previousFrameTime: number | null = null;
 
   function renderFrame(): boolean {
@@ -34,10 +33,7 @@ export function startReplayRenderer({ skia, surface, width, timeline, playback }
     const { finished, live } = timeline.getFrame(playback.getState().position * timeline.durationMs);
     scene.setStrokes(finished, live);
     const hasPendingWork = scene.rasterize(RASTER_BUDGET_MS);
-    surface.presentFrame((canvas) => {
-      canvas.scale(scale, scale);
-      scene.draw(canvas, { view });
-    });
+    surface.presentFrame(size, (compositor) => scene.draw(compositor, { view }));
     return hasPendingWork;
   }
 

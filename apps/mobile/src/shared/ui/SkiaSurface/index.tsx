@@ -1,9 +1,9 @@
+import { composeOnCanvas } from '@halfsies/ink';
 import { Skia, SkiaPictureView, type ISkiaViewApi, type SkPicture } from '@shopify/react-native-skia';
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { scheduleOnUI } from 'react-native-worklets';
-import { recordPicture } from '#shared/lib';
-import type { SkiaSurfaceProps } from './types';
+import type { DrawFrame, SkiaSurfaceProps } from './types';
 
 /**
  * The global that Skia's own views use to set a picture. `<Canvas>` with a shared value cannot dispose of its last frame:
@@ -22,14 +22,25 @@ function showPicture(viewApi: ISkiaViewApi, nativeId: number, picture: SkPicture
   picture.dispose();
 }
 
+function recordPicture(draw: DrawFrame): SkPicture {
+  const recorder = Skia.PictureRecorder();
+  const canvas = recorder.beginRecording();
+  // The view expects layout points.
+  canvas.scale(1 / PixelRatio.get(), 1 / PixelRatio.get());
+  composeOnCanvas(Skia, canvas, draw);
+  const picture = recorder.finishRecordingAsPicture();
+  recorder.dispose();
+  return picture;
+}
+
 /** Fills its parent. */
 export function SkiaSurface({ ref }: SkiaSurfaceProps) {
   const viewRef = useRef<SkiaPictureView>(null);
 
   useImperativeHandle(ref, () => ({
-    presentFrame(draw) {
+    presentFrame(_size, draw) {
       const view = viewRef.current;
-      if (view) scheduleOnUI(showPicture, SkiaViewApi, view.nativeId, recordPicture(Skia, draw));
+      if (view) scheduleOnUI(showPicture, SkiaViewApi, view.nativeId, recordPicture(draw));
     },
   }));
 
