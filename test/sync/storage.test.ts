@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { beginTestStroke, drawStroke, drawStrokes, getVisibleIds } from './support/drawing';
 import { flushMicrotasks, startMemoryRoom } from './support/memoryDevice';
 
@@ -39,19 +39,53 @@ test('a storage failure is reported once, and the strokes are still sent', async
   expect(getVisibleIds(guest.session)).toEqual(ids.slice(0, 2));
 });
 
-test('an entry whose write failed is stored with the next one', async () => {
+/** The host is offline and has drawn a stroke whose outbox write failed. The storage works again. */
+async function failOutboxWrite() {
   const { host } = await startMemoryRoom();
   await host.setOnline(false);
-  const ids = [];
-  for (const remainingWriteCount of [0, Infinity]) {
-    host.storage.remainingWriteCount = remainingWriteCount;
-    ids.push(drawStroke(host.session));
-    await flushMicrotasks();
-  }
+  host.storage.remainingWriteCount = 0;
+  const unsavedId = drawStroke(host.session);
+  await flushMicrotasks();
+  host.storage.remainingWriteCount = Infinity;
+  return { host, unsavedId };
+}
 
+test('an entry whose write failed is stored with the next one', async () => {
+  const { host, unsavedId } = await failOutboxWrite();
+
+  const nextId = drawStroke(host.session);
+  await flushMicrotasks();
   const restartedHost = await host.restart({ isOnline: false });
 
-  expect(getVisibleIds(restartedHost.session)).toEqual(ids);
+  expect(getVisibleIds(restartedHost.session)).toEqual([unsavedId, nextId]);
+});
+
+test('an entry whose write failed is stored without a further change', async () => {
+  const { host, unsavedId } = await failOutboxWrite();
+
+  await vi.runOnlyPendingTimersAsync();
+  const restartedHost = await host.restart({ isOnline: false });
+
+  expect(getVisibleIds(restartedHost.session)).toEqual([unsavedId]);
+});
+
+test('an entry whose write failed is stored on close', async () => {
+  const { host, unsavedId } = await failOutboxWrite();
+
+  await host.client.close();
+  const restartedHost = await host.restart({ isOnline: false });
+
+  expect(getVisibleIds(restartedHost.session)).toEqual([unsavedId]);
+});
+
+test('a write that keeps failing is not retried after close', async () => {
+  const { host } = await failOutboxWrite();
+  host.storage.remainingWriteCount = 0;
+
+  await host.client.close();
+  await vi.runOnlyPendingTimersAsync();
+
+  expect(vi.getTimerCount()).toBe(0);
 });
 
 test('an undo whose deletion failed does not outlive its redo on disk', async () => {

@@ -115,6 +115,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
       connection.close();
       await sender.waitForAcknowledgedEntries();
       await copies.waitUntilSaved();
+      outbox.close();
       await storage.close();
     },
   };

@@ -1,7 +1,9 @@
 import type { ErrorBody, StrokeReference } from '@halfsies/shared';
 import { createNanoEvents } from 'nanoevents';
+import { getRetryDelay } from '../backoff';
 import type { DeviceStorage } from '../storage/deviceStorage';
 import { OUTBOX_FORMAT, OUTBOX_KEY_PREFIX, type Change, type OutboxRecord } from '../storage/formats';
+import { Timer } from '../timer';
 
 const UNREADABLE_ENTRY_ERROR: ErrorBody = {
   code: 'outbox_entry_unreadable',
@@ -32,9 +34,12 @@ export class Outbox {
   private entries = new Set<OutboxEntry>();
   private readonly entriesByStrokeId = new Map<string, OutboxEntry[]>();
   private readonly seenKeys = new Set<string>();
-  /** Entries whose last write or deletion failed. */
-  private readonly unsavedEntries: OutboxEntry[] = [];
+  /** Entries whose write or deletion has yet to start, or has failed. */
+  private readonly unsavedEntries = new Set<OutboxEntry>();
+  private readonly writeRetryTimer = new Timer();
+  private writeRetryCount = 0;
   private lastSequence = 0;
+  private isClosed = false;
 
   constructor(
     private readonly storage: DeviceStorage,
@@ -113,6 +118,12 @@ export class Outbox {
     return true;
   }
 
+  /** Retries the failed writes one last time. Call it before closing the storage. */
+  close(): void {
+    this.isClosed = true;
+    this.writeUnsavedEntries();
+  }
+
   private parseEntry(key: string, text: string): OutboxEntry | null {
     const record = OUTBOX_FORMAT.parse(text);
     if (record) return { ...record, key, isStored: true, isWriting: false };
@@ -134,15 +145,35 @@ export class Outbox {
 
   /** Retries earlier failures in the same transaction: an undo on disk without its redo would hide the stroke. */
   private saveEntry(entry: OutboxEntry): void {
-    for (const unsavedEntry of new Set(this.unsavedEntries.splice(0)).add(entry)) void this.writeEntry(unsavedEntry);
+    this.unsavedEntries.add(entry);
+    this.writeUnsavedEntries();
+  }
+
+  private writeUnsavedEntries(): void {
+    this.writeRetryTimer.stop();
+    for (const entry of this.unsavedEntries) void this.writeEntry(entry);
+    this.unsavedEntries.clear();
+  }
+
+  private scheduleWriteRetry(entry: OutboxEntry): void {
+    if (this.isClosed) return;
+    this.unsavedEntries.add(entry);
+    this.writeRetryTimer.start(getRetryDelay(this.writeRetryCount), () => {
+      this.writeRetryCount++;
+      this.writeUnsavedEntries();
+    });
   }
 
   /** Stores `entry` if it is in the outbox, and deletes it from the disk otherwise. */
   private async writeEntry(entry: OutboxEntry): Promise<void> {
     const { sequence, seat, createdAt, change } = entry;
     const text = this.entries.has(entry) ? OUTBOX_FORMAT.serialize({ sequence, seat, createdAt, change }) : null;
-    if (await this.storage.writeItem(entry.key, text)) entry.isStored = text !== null;
-    else this.unsavedEntries.push(entry);
+    if (await this.storage.writeItem(entry.key, text)) {
+      entry.isStored = text !== null;
+      this.writeRetryCount = 0;
+    } else {
+      this.scheduleWriteRetry(entry);
+    }
     if (!entry.isWriting) return;
     entry.isWriting = false;
     this.events.emit('writeSettled');
