@@ -105,7 +105,8 @@ test('an undo whose deletion failed does not outlive its redo on disk', async ()
   expect(getVisibleIds(guest.session)).toEqual([id]);
 });
 
-test('a stroke whose segment could not be written is fetched again after a restart', async () => {
+/** The guest has received three strokes, and the write of the second one's segment failed. */
+async function failSegmentWrite() {
   const { host, guest } = await startMemoryRoom();
   const ids = [];
   for (const remainingWriteCount of [Infinity, 0, Infinity]) {
@@ -113,10 +114,23 @@ test('a stroke whose segment could not be written is fetched again after a resta
     ids.push(drawStroke(host.session));
     await flushMicrotasks();
   }
+  return { guest, ids };
+}
+
+test('a stroke whose segment could not be written is fetched again after a restart', async () => {
+  const { guest, ids } = await failSegmentWrite();
 
   const restartedGuest = await guest.restart({ isOnline: true });
 
   expect(getVisibleIds(restartedGuest.session)).toEqual(ids);
+});
+
+test('a copy with a gap in its revs opens offline as incomplete', async () => {
+  const { guest } = await failSegmentWrite();
+
+  const restartedGuest = await guest.restart({ isOnline: false });
+
+  expect(restartedGuest.session.state.getState().loadStatus).toBe('incomplete');
 });
 
 test.each([

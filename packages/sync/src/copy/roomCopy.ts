@@ -52,6 +52,8 @@ export class RoomCopy {
     this.strokes = strokes;
     this.cursor = this.savedCursor = cursor;
     this.latestRev = this.room && isSameScope(this.room, this.scope) ? Math.max(cursor, this.room.rev) : cursor;
+    // A stroke above the cursor shows that the revs in between are missing.
+    for (const { rev } of strokes.values()) this.latestRev = Math.max(this.latestRev, rev);
   }
 
   /** True unless the copy is known to be of another seat. */
