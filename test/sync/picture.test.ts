@@ -113,6 +113,16 @@ test('loadStrokes fetches a room that is not open', async () => {
   expect(strokes.left.map(({ id }) => id)).toEqual(ids);
 });
 
+test('loadStrokes makes one request for a copy that is up to date', async () => {
+  const { server, host } = await startMemoryRoom();
+  drawStroke(host.session);
+  await flushMicrotasks();
+
+  await host.client.loadStrokes(server.code);
+
+  expect(host.fetchStrokePage).toHaveBeenCalledOnce();
+});
+
 test('loadStrokes returns stored and unsent strokes while offline', async () => {
   const { server, host } = await startMemoryRoom();
   const storedId = drawStroke(host.session);

@@ -7,13 +7,13 @@ import type { RoomCopy } from './roomCopy';
 /** A full page can exceed the request timeout on a slow link, so after a failure a catch-up uses this limit. */
 const REDUCED_PAGE_LIMIT = 100;
 
-/** Applies the page after the copy's cursor. Resolves to false if the request fails or makes no progress. */
+/** Applies the page after the copy's cursor. Resolves to true if the copy has advanced or is up to date. */
 async function fetchNextPage(copy: RoomCopy, fetchStrokePage: FetchStrokePage, limit: number): Promise<boolean> {
   const { cursor, generation } = copy;
   const page = await fetchStrokePage(copy.code, cursor, limit).catch(() => null);
   if (!page || copy.generation !== generation) return false;
   copy.applyPage(page, cursor);
-  return copy.cursor > cursor || copy.generation !== generation;
+  return !copy.isBehind || copy.cursor > cursor || copy.generation !== generation;
 }
 
 /** Fetches pages until the copy has caught up, or a request with the reduced limit has failed too. */
@@ -69,10 +69,10 @@ export class CatchUp {
 
     this.startRev ??= this.copy.cursor;
     this.isFetching = true;
-    const hasAdvanced = await fetchNextPage(this.copy, this.fetchStrokePage, this.pageLimit);
+    const hasSucceeded = await fetchNextPage(this.copy, this.fetchStrokePage, this.pageLimit);
     this.isFetching = false;
 
-    if (hasAdvanced) {
+    if (hasSucceeded) {
       this.failureCount = 0;
       void this.fetchIfBehind();
     } else {
