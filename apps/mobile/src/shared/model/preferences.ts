@@ -12,6 +12,10 @@ export const usePreferencesStore = create<Preferences>()(
     version: 1,
     storage: createJSONStorage(() => AsyncStorage),
     merge: (stored) => preferencesSchema.parse(stored ?? {}),
+    onRehydrateStorage: () => (_state, error) => {
+      // A failed read leaves the previous account's values, including its room codes, in the store.
+      if (error) resetPreferences();
+    },
     skipHydration: true,
   }),
 );
@@ -25,7 +29,11 @@ export function updatePreferences(changes: Partial<Preferences>): void {
   usePreferencesStore.setState(changes);
 }
 
-export function deletePreferences(): void {
+function resetPreferences(): void {
   updatePreferences(usePreferencesStore.getInitialState());
+}
+
+export function deletePreferences(): void {
+  resetPreferences();
   usePreferencesStore.persist.clearStorage();
 }
