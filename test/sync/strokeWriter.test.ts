@@ -5,6 +5,7 @@ import {
   forEachPoint,
   MAX_POINTS_PER_STROKE,
   MAX_POINTS_PER_ZONE,
+  MAX_STROKES_PER_ZONE,
   PointEncoder,
 } from '@halfsies/shared';
 import fc from 'fast-check';
@@ -172,5 +173,25 @@ test('a full zone refuses a stroke before it is drawn, and reports why', async (
   drawStrokes(host.session, MAX_POINTS_PER_ZONE / MAX_POINTS_PER_STROKE, MAX_POINTS_PER_STROKE);
 
   expect(host.session.beginStroke(MARKER, 1, 1)).toBeNull();
+  expect(host.errors).toMatchObject([{ code: 'zone_full' }]);
+});
+
+test("undone strokes in the copy count towards the zone's stroke limit", async () => {
+  const { server, host } = await startMemoryRoom();
+  drawStroke(host.session);
+  host.session.undo();
+  await flushMicrotasks();
+  const page = server.getStrokePage('left', 0);
+  const strokes = Array.from({ length: MAX_STROKES_PER_ZONE - 1 }, (_, index) => ({
+    ...page.strokes[0]!,
+    id: `stroke-${index}`,
+  }));
+  host.fetchStrokePage.mockResolvedValueOnce({ ...page, strokes });
+  await host.client.loadStrokes(server.code);
+
+  const session = host.client.openRoom(server.code);
+  await flushMicrotasks();
+
+  expect(session.beginStroke(MARKER, 1, 1)).toBeNull();
   expect(host.errors).toMatchObject([{ code: 'zone_full' }]);
 });

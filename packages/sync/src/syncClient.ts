@@ -74,7 +74,7 @@ export function createSyncClient(options: SyncClientOptions): SyncClient {
     if (connection.getStatus() !== 'disconnected') await fetchRemainingPages(copy, fetchStrokePage);
     await outboxLoaded;
     const picture = new Picture(copy, outbox);
-    picture.updateAllStrokes();
+    picture.addInitialStrokes();
     return { strokes: picture.getStrokes(), rev: copy.cursor };
   }
 

@@ -80,7 +80,11 @@ function mergeSegments(segments: readonly Segment[]): { strokes: Map<string, Str
 }
 
 function estimateBytes(segments: readonly Segment[]): number {
-  return segments
-    .flatMap((segment) => segment.strokes)
-    .reduce((sum, stroke) => sum + ESTIMATED_BYTES_PER_STROKE + stroke.points.length * ESTIMATED_BYTES_PER_VALUE, 0);
+  let byteCount = 0;
+  for (const { strokes } of segments) {
+    for (const { points } of strokes) {
+      byteCount += ESTIMATED_BYTES_PER_STROKE + points.length * ESTIMATED_BYTES_PER_VALUE;
+    }
+  }
+  return byteCount;
 }

@@ -11,6 +11,13 @@ export class PaintList {
     return (this.snapshot ??= this.strokes.slice());
   }
 
+  /** `order` must not be lower than any order in the list. */
+  appendStroke(stroke: VisibleStroke, order: number): void {
+    this.orders.push(order);
+    this.strokes.push(stroke);
+    this.snapshot = null;
+  }
+
   insertStroke(stroke: VisibleStroke, order: number): void {
     const index = this.findUpperBound(order);
     this.orders.splice(index, 0, order);

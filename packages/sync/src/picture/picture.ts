@@ -3,7 +3,7 @@ import type { RoomCopy } from '../copy/roomCopy';
 import type { Outbox } from '../outbox/outbox';
 import type { StrokesByZone } from '../types';
 import { PaintList } from './paintList';
-import { resolveStroke, type ResolvedStroke } from './resolveStroke';
+import { resolveStoredStroke, resolveStroke, type ResolvedStroke } from './resolveStroke';
 
 /** A room's finished strokes as the user sees them: the copy with the outbox applied on top, updated per stroke. */
 export class Picture {
@@ -35,10 +35,15 @@ export class Picture {
     return strokeCount >= MAX_STROKES_PER_ZONE || pointCount >= MAX_POINTS_PER_ZONE;
   }
 
-  updateAllStrokes(): void {
-    // In paint order, every insertion is an append.
+  /** Fills an empty picture. Call it once, before any stroke is live. */
+  addInitialStrokes(): void {
     const storedStrokes = [...this.copy.strokes.values()].sort((first, second) => first.order - second.order);
-    for (const { id } of storedStrokes) this.updateStroke(id);
+    for (const stroke of storedStrokes) {
+      const resolved = resolveStoredStroke(stroke);
+      this.resolvedStrokes.set(stroke.id, resolved);
+      this.addToTotals(resolved, 1);
+      if (resolved.isVisible) this.zones[stroke.zone].paintList.appendStroke(stroke, resolved.order);
+    }
     for (const { change } of this.outbox.getRoomEntries(this.copy.code)) this.updateStroke(change.payload.id);
   }
 

@@ -59,7 +59,7 @@ export function createRoomSession({ copy, loaded, release }: RoomCopyLease, opti
     await Promise.all([loaded, options.outboxLoaded, history.loadRedoStack()]);
     if (isClosed) return;
     isHydrated = true;
-    picture.updateAllStrokes();
+    picture.addInitialStrokes();
     subscriptions.push(
       copy.events.on('change', publishChanges),
       outbox.events.on('change', ({ code, id }) => {
