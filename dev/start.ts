@@ -2,7 +2,7 @@ import { networkInterfaces } from 'node:os';
 import { setTimeout } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import concurrently from 'concurrently';
-import { DEV_APP_PORT, DEV_SERVER_PORT } from './mobile/ports';
+import DEV_PORTS from './mobile/ports.json' with { type: 'json' };
 
 const POLL_INTERVAL_MS = 250;
 
@@ -21,18 +21,18 @@ function findLanAddress(): string {
 
 const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 const hostname = isLan ? findLanAddress() : 'localhost';
-const serverUrl = `http://${hostname}:${DEV_SERVER_PORT}`;
+const serverUrl = `http://${hostname}:${DEV_PORTS.server}`;
 
 const { result } = concurrently(
   [
     {
       name: 'server',
       command: 'npm run --silent dev:server',
-      env: { HOST: isLan ? '0.0.0.0' : '127.0.0.1', PORT: DEV_SERVER_PORT, PUBLIC_URL: serverUrl },
+      env: { HOST: isLan ? '0.0.0.0' : '127.0.0.1', PORT: DEV_PORTS.server, PUBLIC_URL: serverUrl },
     },
     {
       name: 'app',
-      command: `expo start dev/mobile --dev-client --port ${DEV_APP_PORT} --host ${isLan ? 'lan' : 'localhost'}`,
+      command: `expo start dev/mobile --dev-client --port ${DEV_PORTS.app} --host ${isLan ? 'lan' : 'localhost'}`,
       env: {
         EXPO_PUBLIC_API_URL: serverUrl,
         EXPO_OFFLINE: 1,
@@ -49,11 +49,11 @@ result.then(
   () => process.exit(1),
 );
 
-await waitForResponse(`http://127.0.0.1:${DEV_SERVER_PORT}/health`);
-await waitForResponse(`http://127.0.0.1:${DEV_APP_PORT}/status`);
+await waitForResponse(`http://127.0.0.1:${DEV_PORTS.server}/health`);
+await waitForResponse(`http://127.0.0.1:${DEV_PORTS.app}/status`);
 console.log(`
 Halfsies is running. The first page load compiles the app, which can take a minute. Ctrl-C stops it.
 
-  Player one: open http://localhost:${DEV_APP_PORT}, sign in as Mina and create a room.
+  Player one: open http://localhost:${DEV_PORTS.app}, sign in as Mina and create a room.
   Player two: open the same address in a private window, sign in as Theo and enter the room's code.`);
-if (isLan) console.log(`  On a phone: open the development build and enter http://${hostname}:${DEV_APP_PORT}`);
+if (isLan) console.log(`  On a phone: open the development build and enter http://${hostname}:${DEV_PORTS.app}`);

@@ -3,11 +3,10 @@ import { parseConfig, type Config, type Environment } from '../../apps/server/sr
 import type { Logger } from '../../apps/server/src/lib/logger';
 import { startListening } from '../../apps/server/src/process';
 import type { App } from '../../apps/server/src/routes/types';
+import DEV_PORTS from '../mobile/ports.json' with { type: 'json' };
 import { DEFAULT_DATABASE_URL } from './database';
 import { DEV_CLIENT_ID, type IdentityProvider } from './identityProvider';
 import { registerProviderRoutes } from './providerRoutes';
-
-const EXPO_PORT = 8081;
 
 /** Gives every required setting a default, listens on loopback, and allows the origin of Expo's dev server. */
 export function parseDevConfig(environment: Environment): Config {
@@ -15,10 +14,11 @@ export function parseDevConfig(environment: Environment): Config {
     DATABASE_URL: DEFAULT_DATABASE_URL,
     GOOGLE_CLIENT_ID: DEV_CLIENT_ID,
     HOST: '127.0.0.1',
-    PUBLIC_URL: `http://localhost:${environment.PORT || 3000}`,
+    PORT: String(DEV_PORTS.server),
+    PUBLIC_URL: `http://localhost:${environment.PORT || DEV_PORTS.server}`,
   });
   const hostnames = new Set(['localhost', '127.0.0.1', new URL(config.PUBLIC_URL).hostname]);
-  const expoOrigins = [...hostnames].map((hostname) => `http://${hostname}:${EXPO_PORT}`);
+  const expoOrigins = [...hostnames].map((hostname) => `http://${hostname}:${DEV_PORTS.app}`);
   return { ...config, CORS_ORIGINS: [...config.CORS_ORIGINS, ...expoOrigins] };
 }
 

@@ -1,2 +1,0 @@
-export const DEV_SERVER_PORT = 3000;
-export const DEV_APP_PORT = 8081;
