@@ -1,9 +1,9 @@
 import { MAX_POINTS_PER_STROKE } from '@halfsies/shared';
 import { describe, expect } from 'vitest';
 import { createDraft, seedStrokes } from '../support/strokes';
+import { waitUntil } from '../support/waitUntil';
 import { beginTestStroke, drawStroke, drawStrokes, getLiveIds, getVisibleIds } from './support/drawing';
 import { serverTest as test, startRoom, waitForSamePicture, waitUntilJoined } from './support/serverTest';
-import { waitUntil } from './support/testDevice';
 
 function getIds(strokes: { id: string }[]) {
   return strokes.map(({ id }) => id);

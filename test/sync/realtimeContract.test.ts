@@ -4,8 +4,8 @@ import { createSocketConnection, type RealtimeConnection } from '@halfsies/sync'
 import { afterAll, afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
 import { createDraft } from '../support/strokes';
+import { waitUntil } from '../support/waitUntil';
 import { MemoryServer } from './support/memoryServer';
-import { waitUntil } from './support/testDevice';
 
 const server = await startTestServer();
 afterAll(() => server.stop());

@@ -5,7 +5,7 @@ import { createSocketConnection } from '@halfsies/sync';
 import { Server, type Socket } from 'socket.io';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { LOOPBACK_ADDRESS } from '../support/ports';
-import { waitUntil } from './support/testDevice';
+import { waitUntil } from '../support/waitUntil';
 
 /** Connects to a bare Socket.IO server that answers no event and refuses one handshake per `refusalMessages` item. */
 async function connectToBareServer(refusalMessages: string[] = []) {

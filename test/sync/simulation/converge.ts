@@ -3,8 +3,9 @@ import { expect } from 'vitest';
 import { RoomCopy } from '../../../packages/sync/src/copy/roomCopy';
 import { DeviceStorage } from '../../../packages/sync/src/storage/deviceStorage';
 import type { RunSql } from '../../support/database';
+import { waitUntil } from '../../support/waitUntil';
 import { getLiveIds } from '../support/drawing';
-import { waitUntil, type TestDevice } from '../support/testDevice';
+import type { TestDevice } from '../support/testDevice';
 import type { StoredStroke } from './zoneModel';
 
 /** Restores every link, waits for every outbox to drain, and returns the room's rows in paint order. */

@@ -3,7 +3,8 @@ import { expect, test } from 'vitest';
 import { startTestServer, type TestServer } from '../../support/server';
 import { startTcpProxy, type TcpProxy } from '../../support/tcpProxy';
 import type { TestUser } from '../../support/users';
-import { TestDevice, waitUntil } from './testDevice';
+import { waitUntil } from '../../support/waitUntil';
+import { TestDevice } from './testDevice';
 
 export type StartDevice = (user: TestUser, room: Room) => Promise<TestDevice>;
 type Devices = { host: TestDevice; guest: TestDevice };

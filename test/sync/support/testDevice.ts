@@ -7,15 +7,12 @@ import {
   type RoomSession,
   type SyncClient,
 } from '@halfsies/sync';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { startTcpProxy, type TcpProxy } from '../../support/tcpProxy';
 import { createTestUser, type TestUser } from '../../support/users';
+import { waitUntil } from '../../support/waitUntil';
 import { createLossyConnection, type LossyConnection } from './lossyConnection';
 import { MemoryStorage } from './memoryStorage';
-
-export function waitUntil<Result>(assertion: () => Result | Promise<Result>) {
-  return vi.waitFor(assertion, { timeout: 25_000, interval: 10 });
-}
 
 /** A real sync client with its own disk, connected to a real server through its own TCP proxy. */
 export class TestDevice {
