@@ -80,8 +80,13 @@ export class TestDevice {
     return waitUntil(() => expect(this.client.state.getState().connectionStatus).toBe(status));
   }
 
-  waitForEmptyOutbox() {
-    return waitUntil(() => expect(this.client.state.getState().pendingCount).toBe(0));
+  /** The timeout restarts with each acknowledgement, so it does not limit the length of the queue. */
+  async waitForEmptyOutbox() {
+    const getPendingCount = () => this.client.state.getState().pendingCount;
+    while (getPendingCount() > 0) {
+      const previousCount = getPendingCount();
+      await waitUntil(() => expect(getPendingCount(), 'pendingCount').toBeLessThan(previousCount));
+    }
   }
 
   /** Waits until the screen shows exactly those of `storedStrokes` that are not undone. */
