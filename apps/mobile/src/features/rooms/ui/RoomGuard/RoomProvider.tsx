@@ -17,7 +17,9 @@ export function RoomProvider({ session, seatFailure, children }: Props) {
   const openRoom = useMemo(() => room && { session, room }, [session, room]);
 
   useEffect(() => {
-    if (error) void deleteLocalRoom(account, session.code);
+    // Only these two errors say that the seat is gone. After any other, unsent strokes must stay on the device.
+    const hasLostSeat = error?.code === 'not_a_member' || error?.code === 'removed_from_room';
+    if (hasLostSeat) void deleteLocalRoom(account, session.code);
     else if (room) recordRoomVisit(room);
   }, [account, session, room, error]);
 
