@@ -14,6 +14,7 @@ const featureZones = readdirSync(new URL(FEATURES_DIRECTORY, import.meta.url)).m
   message: 'A feature does not import another feature; compose them in a route.',
 }));
 
+const hermesMessage = 'Hermes, the engine on phones, does not have it.';
 const layerMessage = 'Imports run one way: routes, features, src/shared, packages.';
 const importZones = [
   ...featureZones,
@@ -47,6 +48,17 @@ export default defineConfig(
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-deprecated': 'error',
       'import/no-restricted-paths': ['error', { zones: importZones }],
+    },
+  },
+  {
+    files: ['{apps/mobile,packages}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: hermesMessage },
+        { object: 'Object', property: 'groupBy', message: hermesMessage },
+      ],
     },
   },
 );
