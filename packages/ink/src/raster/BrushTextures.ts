@@ -1,5 +1,5 @@
 import { clamp } from '@halfsies/shared';
-import type { SkImage, SkShader } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage, SkShader } from '@shopify/react-native-skia';
 import { getRandom } from '../geometry/random';
 import type { SkiaApi } from '../types';
 import { ResourceCache } from './ResourceCache';
@@ -16,6 +16,8 @@ import { BYTES_PER_PIXEL, createImage, renderImage } from './surfaces';
 
 /** A dab's relative opacity at even steps from its center to its edge. */
 const DAB_PROFILE = [1, 0.97, 0.85, 0.67, 0.46, 0.27, 0.13, 0.04, 0];
+/** A larger dab is scaled up from this one, which looks the same and is several times faster than a gradient. */
+const MAX_GRADIENT_DIAMETER = 400;
 
 const GRAIN_SIZE = 96;
 const GRAIN_AREA = GRAIN_SIZE * GRAIN_SIZE;
@@ -44,18 +46,11 @@ export class BrushTextures {
   constructor(private readonly skia: SkiaApi) {}
 
   getDab(color: string, opacity: number, diameter: number): SkImage {
-    const { skia } = this;
     return this.images.getOrCreate(`dab ${color} ${opacity} ${diameter}`, diameter * diameter, () =>
-      renderImage(skia, { width: diameter, height: diameter }, (canvas) => {
-        const [red = 0, green = 0, blue = 0] = skia.Color(color);
-        const colors = DAB_PROFILE.map((level) => Float32Array.of(red, green, blue, level * opacity));
-        const radius = diameter / 2;
-        const shader = skia.Shader.MakeRadialGradient({ x: radius, y: radius }, radius, colors, null, TILE_CLAMP);
-        const paint = skia.Paint();
-        paint.setShader(shader);
-        canvas.drawPaint(paint);
-        paint.dispose();
-        shader.dispose();
+      renderImage(this.skia, { width: diameter, height: diameter }, (canvas) => {
+        if (diameter <= MAX_GRADIENT_DIAMETER) return this.drawGradient(canvas, color, opacity, diameter / 2);
+        canvas.scale(diameter / MAX_GRADIENT_DIAMETER, diameter / MAX_GRADIENT_DIAMETER);
+        canvas.drawImageOptions(this.getDab(color, opacity, MAX_GRADIENT_DIAMETER), 0, 0, FILTER_NEAREST, MIPMAP_NONE);
       }),
     );
   }
@@ -82,6 +77,20 @@ export class BrushTextures {
   dispose(): void {
     this.images.dispose();
     this.shaders.dispose();
+  }
+
+  private drawGradient(canvas: SkCanvas, color: string, opacity: number, radius: number): void {
+    const { skia } = this;
+    const [red = 0, green = 0, blue = 0] = skia.Color(color);
+    const colors = DAB_PROFILE.map((level) => Float32Array.of(red, green, blue, level));
+    const shader = skia.Shader.MakeRadialGradient({ x: radius, y: radius }, radius, colors, null, TILE_CLAMP);
+    const paint = skia.Paint();
+    paint.setShader(shader);
+    // Not part of `colors`, which phones truncate to 8 bits.
+    paint.setAlphaf(opacity);
+    canvas.drawPaint(paint);
+    paint.dispose();
+    shader.dispose();
   }
 
   private getGrainMask(coverage: number, size: number): SkImage {

@@ -1,4 +1,5 @@
-const MAX_PIXEL_COUNT = 2_000_000;
+/** Holds the dabs of two people's widest neon at full zoom. */
+const MAX_PIXEL_COUNT = 8_000_000;
 
 /** Keeps generated textures by key. When they exceed `MAX_PIXEL_COUNT`, the next miss disposes of them all. */
 export class ResourceCache<Resource extends { dispose(): void }> {
