@@ -9,6 +9,9 @@ export type SkiaApi = typeof Skia;
 /** Finished, visible strokes in paint order. */
 export type ZoneStrokes = Readonly<Record<Zone, readonly StrokeContent[]>>;
 
+/** Results of `Scene.exportCache`. */
+export type ZoneCaches = ReadonlyMap<Zone, Uint8Array>;
+
 export type GridType = 'none' | 'square' | 'dot' | 'isometric';
 export type Grid = Readonly<{ type: GridType; spacing: number }>;
 
@@ -49,10 +52,10 @@ export interface Scene {
   draw(compositor: Compositor, options: SceneDrawOptions): void;
   /** The `#RRGGBB` of ink over ground at a canvas position, at the resolution on screen. */
   getColorAt(x: number, y: number): string;
-  /** A zone's baked pixels, up to 5.6 MB, for a later `importCache`. Undefined while the zone is being baked. */
+  /** A zone's baked pixels, up to 5.6 MB. Undefined during a bake, or if little was added since its last cache. */
   exportCache(zone: Zone): Uint8Array | undefined;
-  /** After `setStrokes`, skips most of a zone's bake. Returns the number of cached strokes, or 0 on a mismatch. */
-  importCache(zone: Zone, bytes: Uint8Array): number;
+  /** After `setStrokes`, skips most of the bake. A cache that is unreadable or holds other strokes is ignored. */
+  importCaches(caches: ZoneCaches): void;
   dispose(): void;
 }
 
@@ -62,7 +65,7 @@ export type Pixels = Readonly<{ width: number; height: number; data: Uint8Array<
 /** An off-screen picture of the whole canvas, without a grid. */
 export interface PictureRenderer extends Pick<
   Scene,
-  'setStrokes' | 'rasterize' | 'getProgress' | 'importCache' | 'dispose'
+  'setStrokes' | 'rasterize' | 'getProgress' | 'importCaches' | 'dispose'
 > {
   readonly size: Size;
   /** Opaque rows from `top` on, by default all, as far as they have been rasterized. */

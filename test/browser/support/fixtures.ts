@@ -12,9 +12,8 @@ export const PAPER = '#FFFFFF';
 export const DEFAULT_INK = '#F0436E';
 export const SEEDED_INK = '#2563EB';
 
-/** The browser itself logs failed requests, writes to a closing socket and its software renderer's stalls. */
-const BROWSER_LOG_PATTERN =
-  /^Failed to load resource|^WebSocket (connection to|is already in CLOSING)|GL Driver Message|CONTEXT_LOST_WEBGL/;
+/** The browser itself logs failed requests and writes to a closing socket. */
+const BROWSER_LOG_PATTERN = /^Failed to load resource|^WebSocket (connection to|is already in CLOSING)/;
 
 /** A thick horizontal line across the middle of the user's zone, at height `y`. */
 export function createLineDraft(room, y, overrides = {}) {

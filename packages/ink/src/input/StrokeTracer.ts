@@ -1,4 +1,5 @@
 import type { Rect } from '@halfsies/shared';
+import { measureDistance } from '../geometry/rect';
 import { clipSegment } from './clipSegment';
 import { stabilizeSample, type Sample, type StabilizerLevel } from './stabilizer';
 
@@ -59,7 +60,7 @@ export class StrokeTracer {
 
     const { sink, startTime, lastPoint } = this.stroke;
     const minStepLength = isLast || isLeaving ? 0 : MIN_STEP_LENGTH;
-    if (Math.hypot(end.x - lastPoint.x, end.y - lastPoint.y) <= minStepLength) return;
+    if (measureDistance(lastPoint, end) <= minStepLength) return;
     sink?.addPoint(end.x, end.y, end.time - startTime);
     this.stroke.lastPoint = end;
   }

@@ -10,6 +10,10 @@ import type { Tile } from './Tile';
 
 /** A long bake shows partial results. Each costs a texture upload per tile, so the wait doubles every time. */
 const FIRST_PARTIAL_RESULT_MS = 400;
+/** Fewer strokes than this are painted in about the time that a cache takes to write. */
+const MIN_UNCACHED_STROKES = 200;
+/** Skipping a stroke is cheap, but not free: the first time, it computes the stroke's bounds. */
+const SKIPPED_STROKES_PER_CLOCK_READ = 64;
 
 function isSameStroke(a: StrokeContent | undefined, b: StrokeContent | undefined): boolean {
   return a === b || (a?.id === b?.id && a?.points.length === b?.points.length);
@@ -32,6 +36,7 @@ export class BakedLayer {
   /** Set while the stroke at `nextIndex` is partly painted. */
   private chunkCursor: ChunkCursor | undefined;
   private publishedCount = 0;
+  private cachedCount = 0;
   private bakeStartTime = 0;
   private partialResultDelayMs = FIRST_PARTIAL_RESULT_MS;
   private hasPendingWork = false;
@@ -68,11 +73,12 @@ export class BakedLayer {
     return undefined;
   }
 
-  /** Paints at least one chunk, and then more until `deadline` on the `performance.now()` clock. */
+  /** Always makes some progress, and then more until `deadline` on the `performance.now()` clock. */
   rasterize(deadline: number): void {
     if (!this.hasPendingWork) return;
     for (let stroke = this.strokes[this.nextIndex]; stroke; stroke = this.strokes[this.nextIndex]) {
-      if (this.paintNextChunk(stroke) && performance.now() >= deadline) break;
+      const shouldReadClock = this.paintNextChunk(stroke) || this.nextIndex % SKIPPED_STROKES_PER_CLOCK_READ === 0;
+      if (shouldReadClock && performance.now() >= deadline) break;
     }
     this.hasPendingWork = this.nextIndex < this.strokes.length;
     if (!this.hasPendingWork) {
@@ -83,20 +89,23 @@ export class BakedLayer {
     }
   }
 
-  /** Returns undefined while a bake is running. */
+  /** Returns undefined while a bake is running, or if the previous cache is recent enough. */
   exportCache(): Uint8Array | undefined {
     const { skia, tiles, scale, strokes } = this;
-    return this.hasPendingWork ? undefined : encodeLayerCache(skia, { tiles, scale, strokes });
+    if (this.hasPendingWork || strokes.length - this.cachedCount < MIN_UNCACHED_STROKES) return undefined;
+    this.cachedCount = strokes.length;
+    return encodeLayerCache(skia, { tiles, scale, strokes });
   }
 
-  /** Returns the cache's stroke count, or 0 if no bake is running or the cache is not of a prefix of the strokes. */
-  importCache(bytes: Uint8Array): number {
+  /** Call it before the first `rasterize`. Returns false if the cache is not of a prefix of the strokes. */
+  importCache(bytes: Uint8Array): boolean {
     const { skia, tiles, scale, strokes } = this;
-    const cache = this.hasPendingWork && decodeLayerCache(skia, { tiles, scale, strokes }, bytes);
-    if (!cache) return 0;
+    const cache = decodeLayerCache(skia, { tiles, scale, strokes }, bytes);
+    if (!cache) return false;
     cache.checkpoints.forEach((checkpoint, tile) => tile.restoreCheckpoint(checkpoint));
+    this.cachedCount = cache.strokeCount;
     this.resumeFromTiles();
-    return cache.strokeCount;
+    return true;
   }
 
   /** Returns false if no tile needed the stroke. */

@@ -1,6 +1,6 @@
 import { clamp, ZONE_RECTS, ZONES, type Rect, type StrokeContent, type Zone } from '@halfsies/shared';
 import { hasOverlap } from '../geometry/rect';
-import { toPixelRect, type Transform } from '../geometry/transform';
+import { toPixelRect, toStageRect, type Transform } from '../geometry/transform';
 import type { Painter } from '../raster/Painter';
 import type { Compositor, PositionedImage, ZoneStrokes } from '../types';
 import { Tile } from './Tile';
@@ -68,8 +68,10 @@ export class InkLayer {
   /** `transform` maps canvas pixels to the frame. */
   drawZone(compositor: Compositor, zone: Zone, clip: Rect, transform: Transform): void {
     const layer = this.zones[zone];
-    const origin = toPixelRect(ZONE_RECTS[zone], transform);
-    const tileTransform = { scale: transform.scale / this.scale, offsetX: origin.x, offsetY: origin.y };
+    const scale = transform.scale / this.scale;
+    // Tiles that need no resampling stay on whole pixels.
+    const origin = scale === 1 ? toPixelRect(ZONE_RECTS[zone], transform) : toStageRect(ZONE_RECTS[zone], transform);
+    const tileTransform = { scale, offsetX: origin.x, offsetY: origin.y };
     const visibleTiles: PositionedImage[] = [];
     for (const tile of layer.tiles) {
       const image = layer.getImage(tile);

@@ -4,7 +4,7 @@ import type { Painter } from '../raster/Painter';
 import type { Region } from '../raster/Region';
 
 const MAX_CHECKPOINTS = 3;
-const MIN_STROKES_BETWEEN_CHECKPOINTS = 16;
+const MIN_STROKES_BEFORE_CHECKPOINT = 16;
 /** In a long bake, each checkpoint is this many times closer to the end of the list than the previous one. */
 const CHECKPOINT_DISTANCE_RATIO = 8;
 
@@ -23,7 +23,7 @@ export class Tile {
   /** One past the index of the last stroke that has ink in `bitmap`, and in `image`. */
   private paintedCount = 0;
   private publishedCount = 0;
-  private strokesSinceCheckpoint = 0;
+  private strokesSinceLoad = 0;
   private isDirty = false;
 
   constructor(
@@ -42,7 +42,7 @@ export class Tile {
     if (this.paintedCount <= index) {
       if (this.savesCheckpoints) this.saveCheckpointIfDue(index, totalCount);
       this.paintedCount = index + 1;
-      this.strokesSinceCheckpoint++;
+      this.strokesSinceLoad++;
     }
     this.bitmap ??= new Bitmap(this.painter, this.region);
     this.bitmap.drawMark(mark);
@@ -92,12 +92,12 @@ export class Tile {
     this.bitmap?.dispose();
     this.bitmap = image && new Bitmap(this.painter, this.region, image);
     this.nextIndex = this.paintedCount = strokeCount;
-    this.strokesSinceCheckpoint = 0;
+    this.strokesSinceLoad = 0;
     this.isDirty = true;
   }
 
   private saveCheckpointIfDue(index: number, totalCount: number): void {
-    if (!this.bitmap || this.strokesSinceCheckpoint < MIN_STROKES_BETWEEN_CHECKPOINTS) return;
+    if (!this.bitmap || this.strokesSinceLoad < MIN_STROKES_BEFORE_CHECKPOINT) return;
     const previousDistance = totalCount - (this.checkpoints.at(-1)?.strokeCount ?? 0);
     if ((totalCount - index) * CHECKPOINT_DISTANCE_RATIO > previousDistance) return;
     this.checkpoints.push({ strokeCount: this.paintedCount, image: this.bitmap.takeSnapshot() });
@@ -108,7 +108,7 @@ export class Tile {
   private evictCheckpoint(totalCount: number): void {
     const costs = this.checkpoints.slice(1).map((following, index) => {
       const gap = following.strokeCount - (this.checkpoints[index - 1]?.strokeCount ?? 0);
-      return gap / (totalCount - following.strokeCount + MIN_STROKES_BETWEEN_CHECKPOINTS);
+      return gap / (totalCount - following.strokeCount + MIN_STROKES_BEFORE_CHECKPOINT);
     });
     const [evicted] = this.checkpoints.splice(costs.indexOf(Math.min(...costs)), 1);
     evicted?.image?.dispose();

@@ -11,6 +11,9 @@ const HEADER_WORDS = 4;
 const WORDS_PER_TILE = 2;
 const BYTES_PER_WORD = Float64Array.BYTES_PER_ELEMENT;
 
+/** A layer of the whole canvas takes 11 MB at this scale, and its checkpoints up to three times as much. */
+export const MAX_CACHE_SCALE = 1;
+
 /** The latest strokes are left out and painted on import, so that undoing one neither is slow nor voids the cache. */
 const UNCACHED_STROKE_COUNT = 64;
 
@@ -40,7 +43,7 @@ function readWords(bytes: Uint8Array, wordCount: number): number[] {
 /** The scale that a cache was baked at, or 0 if it is unreadable. */
 export function getCacheScale(bytes: Uint8Array): number {
   const [, scale = 0] = readWords(bytes, HEADER_WORDS);
-  return scale;
+  return scale <= MAX_CACHE_SCALE ? scale : 0;
 }
 
 export function encodeLayerCache(skia: SkiaApi, { tiles, scale, strokes }: LayerState): Uint8Array {

@@ -4,7 +4,7 @@ import type { Compositor, SkiaApi } from '../types';
 import { CLIP_INTERSECT, FILTER_LINEAR, FILTER_NEAREST, MIPMAP_NEAREST, MIPMAP_NONE, TILE_REPEAT } from './skiaEnums';
 
 /** Below this ratio of output pixels to tile pixels, bilinear filtering drops thin lines. */
-const MIPMAP_THRESHOLD = 0.5;
+export const MIPMAP_THRESHOLD = 0.5;
 
 /** Calls `draw` with a compositor that draws on `canvas`. */
 export function composeOnCanvas(skia: SkiaApi, canvas: SkCanvas, draw: (compositor: Compositor) => void): void {

@@ -1,5 +1,6 @@
 import { CANVAS_HEIGHT, CANVAS_RECT, CANVAS_WIDTH, ZONE_WIDTH } from '@halfsies/shared';
 import { InkLayer, TILE_SIZE } from '../layers/InkLayer';
+import { restoreLayer } from '../layers/restoreLayer';
 import { Painter } from '../raster/Painter';
 import type { PictureRenderer, SkiaApi } from '../types';
 import { EMPTY_CONTENT } from './ground';
@@ -14,15 +15,13 @@ function alignScale(scale: number): number {
   throw new RangeError(`Expected a scale from ${MIN_SCALE} to ${MAX_SCALE}, received ${scale}`);
 }
 
-/** With `cacheScale`, strokes are baked at that scale, as `importCache` requires, and resampled to `outputScale`. */
-export function createPictureRenderer(skia: SkiaApi, outputScale: number, cacheScale?: number): PictureRenderer {
+export function createPictureRenderer(skia: SkiaApi, outputScale: number): PictureRenderer {
   const scale = alignScale(outputScale);
   const width = Math.round(CANVAS_WIDTH * scale);
   const height = Math.round(CANVAS_HEIGHT * scale);
   const painter = new Painter(skia);
-  // A cache has a scene's tiles. Otherwise they can be larger, so that fewer strokes are painted on more than one.
-  const tileSize = cacheScale ? undefined : TILE_SIZE * Math.ceil(scale);
-  const layer = new InkLayer(painter, CANVAS_RECT, cacheScale ?? scale, { tileSize, savesCheckpoints: false });
+  const tileSize = TILE_SIZE * Math.ceil(scale);
+  let layer = new InkLayer(painter, CANVAS_RECT, scale, { tileSize, savesCheckpoints: false });
   let content = EMPTY_CONTENT;
 
   return {
@@ -37,7 +36,12 @@ export function createPictureRenderer(skia: SkiaApi, outputScale: number, cacheS
 
     getProgress: () => layer.getProgress(),
 
-    importCache: (zone, bytes) => layer.zones[zone].baked.importCache(bytes),
+    importCaches(caches) {
+      const restoredLayer = restoreLayer(painter, content.finished, caches, scale);
+      if (!restoredLayer) return;
+      layer.dispose();
+      layer = restoredLayer;
+    },
 
     readPixels(top = 0, maxRowCount = height) {
       const rowCount = Math.min(maxRowCount, height - top);

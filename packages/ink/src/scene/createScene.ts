@@ -3,6 +3,8 @@ import { colord } from 'colord';
 import { containsPoint, containsRect, intersectRects, subtractRect } from '../geometry/rect';
 import { toPixelRect, type Transform } from '../geometry/transform';
 import { InkLayer } from '../layers/InkLayer';
+import { MAX_CACHE_SCALE } from '../layers/layerCache';
+import { restoreLayer } from '../layers/restoreLayer';
 import { Painter } from '../raster/Painter';
 import type { Compositor, Scene, SkiaApi } from '../types';
 import { GridPainter } from './GridPainter';
@@ -12,28 +14,45 @@ import { readLayerPixels } from './readLayerPixels';
 /** Up to this magnification the base layer looks sharp. */
 const MAX_MAGNIFICATION = 1.1;
 
-/** The base layer holds the whole canvas, so its memory grows with the square of its scale. */
-const MAX_BASE_SCALE = 1;
 const MIN_BASE_SCALE = 0.1;
+const MAX_BASE_SCALE = MAX_CACHE_SCALE;
 
-/** The whole canvas is baked at `initialPixelScale`, so that the first view is drawn without resampling. */
-export function createScene(skia: SkiaApi, initialPixelScale = 1): Scene {
-  const baseScale = clamp(initialPixelScale, MIN_BASE_SCALE, MAX_BASE_SCALE);
+/** The whole canvas is baked at `initialPixelScale`, and again if a later view needs a larger scale. */
+export function createScene(skia: SkiaApi, initialPixelScale = MAX_BASE_SCALE): Scene {
   const painter = new Painter(skia);
   const gridPainter = new GridPainter(skia);
-  const baseLayer = new InkLayer(painter, CANVAS_RECT, baseScale);
-  /** The magnified view at the screen's resolution, and its replacement until that is fully baked. */
-  let detailLayer: InkLayer | undefined;
-  let nextDetailLayer: InkLayer | undefined;
   let content = EMPTY_CONTENT;
+  let baseLayer = new InkLayer(painter, CANVAS_RECT, clamp(initialPixelScale, MIN_BASE_SCALE, MAX_BASE_SCALE));
+  /** A view beyond `MAX_BASE_SCALE`, at the screen's resolution. */
+  let detailLayer: InkLayer | undefined;
+  /** Replaces one of the two once it is fully baked. */
+  let nextLayer: InkLayer | undefined;
+
+  function replaceBaseLayer(layer: InkLayer): void {
+    baseLayer.dispose();
+    baseLayer = layer;
+    baseLayer.setStrokes(content.finished, content.live);
+  }
 
   function replaceDetailLayer(layer: InkLayer | undefined): void {
     detailLayer?.dispose();
     detailLayer = layer;
   }
 
+  function replaceNextLayer(layer: InkLayer | undefined): void {
+    nextLayer?.dispose();
+    nextLayer = layer;
+    nextLayer?.setStrokes(content.finished, content.live);
+  }
+
+  function requestLayer(rect: Rect, scale: number): void {
+    const isMatch = (layer?: InkLayer) => layer?.scale === scale && containsRect(layer.rect, rect);
+    if (isMatch(nextLayer)) return;
+    replaceNextLayer(isMatch(detailLayer) ? undefined : new InkLayer(painter, rect, scale));
+  }
+
   function drawInk(compositor: Compositor, zone: Zone, clip: Rect, transform: Transform): void {
-    if (!detailLayer || transform.scale <= MAX_MAGNIFICATION * baseScale) {
+    if (!detailLayer || transform.scale <= MAX_MAGNIFICATION * baseLayer.scale) {
       return baseLayer.drawZone(compositor, zone, clip, transform);
     }
     const detailRect = toPixelRect(detailLayer.rect, transform);
@@ -44,27 +63,28 @@ export function createScene(skia: SkiaApi, initialPixelScale = 1): Scene {
   return {
     setStrokes(finished, live) {
       content = { finished, live };
-      for (const layer of [baseLayer, detailLayer, nextDetailLayer]) layer?.setStrokes(finished, live);
+      for (const layer of [baseLayer, detailLayer, nextLayer]) layer?.setStrokes(finished, live);
     },
 
-    setDetailView({ rect, transform: { scale: pixelScale } }) {
-      const coversView = (layer?: InkLayer) => layer?.scale === pixelScale && containsRect(layer.rect, rect);
-      if (coversView(nextDetailLayer)) return;
-      nextDetailLayer?.dispose();
-      nextDetailLayer = undefined;
-      if (pixelScale <= MAX_MAGNIFICATION * baseScale) return replaceDetailLayer(undefined);
-      if (coversView(detailLayer)) return;
-      nextDetailLayer = new InkLayer(painter, rect, pixelScale);
-      nextDetailLayer.setStrokes(content.finished, content.live);
+    setDetailView({ rect, transform: { scale } }) {
+      if (scale > MAX_MAGNIFICATION * MAX_BASE_SCALE) {
+        requestLayer(rect, scale);
+      } else if (scale > MAX_MAGNIFICATION * baseLayer.scale) {
+        requestLayer(CANVAS_RECT, Math.min(scale, MAX_BASE_SCALE));
+      } else {
+        replaceNextLayer(undefined);
+        replaceDetailLayer(undefined);
+      }
     },
 
     rasterize(budgetMs) {
       const deadline = performance.now() + budgetMs;
       if ([detailLayer, baseLayer].map((layer) => layer?.rasterize(deadline)).includes(true)) return true;
-      if (!nextDetailLayer) return false;
-      if (nextDetailLayer.rasterize(deadline)) return true;
-      replaceDetailLayer(nextDetailLayer);
-      nextDetailLayer = undefined;
+      if (!nextLayer) return false;
+      if (nextLayer.rasterize(deadline)) return true;
+      if (nextLayer.scale > MAX_BASE_SCALE) replaceDetailLayer(nextLayer);
+      else replaceBaseLayer(nextLayer);
+      nextLayer = undefined;
       return false;
     },
 
@@ -92,10 +112,13 @@ export function createScene(skia: SkiaApi, initialPixelScale = 1): Scene {
 
     exportCache: (zone) => baseLayer.zones[zone].baked.exportCache(),
 
-    importCache: (zone, bytes) => baseLayer.zones[zone].baked.importCache(bytes),
+    importCaches(caches) {
+      const restoredLayer = restoreLayer(painter, content.finished, caches, MIN_BASE_SCALE);
+      if (restoredLayer) replaceBaseLayer(restoredLayer);
+    },
 
     dispose() {
-      for (const resource of [baseLayer, detailLayer, nextDetailLayer, gridPainter, painter]) resource?.dispose();
+      for (const resource of [baseLayer, detailLayer, nextLayer, gridPainter, painter]) resource?.dispose();
     },
   };
 }

@@ -1,8 +1,6 @@
-import type { Size } from '@halfsies/ink';
+import { BYTES_PER_PIXEL, type Size } from '@halfsies/ink';
 import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
 import type { PngEncoder } from './pngEncoder';
-
-const BYTES_PER_PIXEL = 4;
 
 export function createPngEncoder({ width, height }: Size): PngEncoder {
   const bytesPerRow = width * BYTES_PER_PIXEL;

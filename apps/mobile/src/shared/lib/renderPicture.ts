@@ -1,10 +1,4 @@
-import {
-  createPictureRenderer,
-  getCacheScale,
-  type PictureRenderer,
-  type SkiaApi,
-  type ZoneStrokes,
-} from '@halfsies/ink';
+import { createPictureRenderer, type PictureRenderer, type SkiaApi, type ZoneStrokes } from '@halfsies/ink';
 import { createPngEncoder } from './createPngEncoder';
 import type { LayerCaches } from './layerCaches';
 import type { PngEncoder } from './pngEncoder';
@@ -48,7 +42,7 @@ async function copyPixelsInSlices(renderer: PictureRenderer, encoder: PngEncoder
   }
 }
 
-/** Draws the whole canvas from its strokes at `scale`, without blocking the screen. */
+/** Draws the whole canvas from its strokes at `scale`, in slices that leave the screen responsive, and encodes it. */
 export async function renderPng(
   skia: SkiaApi,
   { code, strokes, layerCaches }: RoomPicture,
@@ -56,13 +50,12 @@ export async function renderPng(
   options: JobOptions,
 ): Promise<Uint8Array> {
   // Shrinking a large room's cached layers is much faster than painting its strokes.
-  const caches = await layerCaches.readRoom(code);
-  const cacheScale = [...caches.values()].map(getCacheScale).find((candidate) => candidate >= scale);
-  const renderer = createPictureRenderer(skia, scale, cacheScale);
+  const caches = scale <= 1 ? await layerCaches.readRoom(code) : undefined;
+  const renderer = createPictureRenderer(skia, scale);
   let encoder: PngEncoder;
   try {
     renderer.setStrokes(strokes, []);
-    caches.forEach((bytes, zone) => renderer.importCache(zone, bytes));
+    if (caches) renderer.importCaches(caches);
     await rasterizeInSlices(renderer, options);
     encoder = createPngEncoder(renderer.size);
     await copyPixelsInSlices(renderer, encoder, options.signal);

@@ -1,5 +1,6 @@
 import { createScene, type Scene, type SkiaApi } from '@halfsies/ink';
 import type { RoomSession } from '@halfsies/sync';
+import { PixelRatio } from 'react-native';
 import { createFrameLoop, type LayerCaches } from '#shared/lib';
 import { usePreferencesStore } from '#shared/model';
 import type { SkiaSurfaceHandle } from '#shared/ui';
@@ -20,6 +21,8 @@ type Options = {
 
 export type StageRenderer = { getColorAt: Scene['getColorAt']; stop: () => void };
 
+/** A coarser screen shows where a stroke's chunks overlap, unless its ink is supersampled. */
+const MIN_BAKE_PIXEL_RATIO = 2;
 /** Raster time per frame while ink or the view is moving, and while nothing is. */
 const ANIMATING_BUDGET_MS = 6;
 const STATIC_BUDGET_MS = 24;
@@ -31,7 +34,8 @@ const CACHE_SAVE_DELAY_MS = 300;
 /** Draws a frame whenever the ink, the view or the grid changes. React is not involved. */
 export function startStageRenderer(options: Options): StageRenderer {
   const { skia, surface, session, layerCaches, viewportStore, onProgress } = options;
-  const scene = createScene(skia, createSceneView(viewportStore.getState().viewport).transform.scale);
+  const pixelRatio = Math.max(PixelRatio.get(), MIN_BAKE_PIXEL_RATIO);
+  const scene = createScene(skia, viewportStore.getState().viewport.transform.scale * pixelRatio);
   const cache = new SceneCache(scene, layerCaches, session.code);
   /** Null when something other than the bake has changed since the last presented frame. */
   let presentedRevision: number | null = null;
@@ -50,7 +54,7 @@ export function startStageRenderer(options: Options): StageRenderer {
 
     clearTimeout(saveTimer);
     if (!hasPendingWork && liveStrokes.length === 0) {
-      saveTimer = setTimeout(() => cache.saveOutdatedLayers(strokes), CACHE_SAVE_DELAY_MS);
+      saveTimer = setTimeout(() => cache.saveOutdatedLayers(), CACHE_SAVE_DELAY_MS);
     }
     return hasPendingWork;
   }

@@ -1,4 +1,4 @@
-import { drawBrushPreview, type SkiaApi } from '@halfsies/ink';
+import { drawBrushPreview, renderImage, type SkiaApi } from '@halfsies/ink';
 import type { Brush } from '@halfsies/shared';
 import { useQuery } from '@tanstack/react-query';
 import { useSkia, yieldToEventLoop } from '#shared/lib';
@@ -7,13 +7,11 @@ import { useSkia, yieldToEventLoop } from '#shared/lib';
 export const BRUSH_PREVIEW_SIZE = { width: 400, height: 110 };
 
 function renderBrushPreview(skia: SkiaApi, brush: Brush, color: string): string {
-  const surface = skia.Surface.Make(BRUSH_PREVIEW_SIZE.width, BRUSH_PREVIEW_SIZE.height);
-  if (!surface) throw new Error('Skia could not allocate the brush preview surface');
-  drawBrushPreview(skia, surface.getCanvas(), { brush, color, ...BRUSH_PREVIEW_SIZE });
-  const image = surface.makeImageSnapshot();
+  const image = renderImage(skia, BRUSH_PREVIEW_SIZE, (canvas) =>
+    drawBrushPreview(skia, canvas, { brush, color, ...BRUSH_PREVIEW_SIZE }),
+  );
   const uri = `data:image/png;base64,${image.encodeToBase64()}`;
   image.dispose();
-  surface.dispose();
   return uri;
 }
 

@@ -33,7 +33,7 @@ export function createViewportStore(zone: Zone, initialStage: Size): ViewportSto
   }
 
   return createStore<ViewportState>((set) => ({
-    ...deriveState(initialStage, 'half', true),
+    ...deriveState(initialStage, 'half', false),
     resizeStage: (stage) => set(({ choice }) => deriveState(stage, choice, false)),
     showPreset: (preset) => set(({ stage }) => deriveState(stage, preset, false)),
     moveView: (step) =>

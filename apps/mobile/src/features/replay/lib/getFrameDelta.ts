@@ -1,4 +1,5 @@
-const BYTES_PER_PIXEL = 4;
+import { BYTES_PER_PIXEL } from '@halfsies/ink';
+
 const BIN_COUNT = 2 ** 15;
 const MAX_PALETTE_SIZE = 256;
 

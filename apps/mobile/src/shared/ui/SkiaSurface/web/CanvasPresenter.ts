@@ -57,7 +57,7 @@ export class CanvasPresenter {
     this.quads = quads;
   }
 
-  private paintQuad({ source, rect, clip, isRepeated }: Quad): void {
+  private paintQuad({ source, rect, clip, isRepeated, needsMipmap }: Quad): void {
     if (typeof source === 'string') return this.fillRect(clip, source);
     const texture = this.textures.getTexture(source);
     if (isRepeated) return this.fillRect(clip, this.createPattern(texture, rect));
@@ -66,8 +66,7 @@ export class CanvasPresenter {
     context.beginPath();
     context.rect(clip.x, clip.y, clip.width, clip.height);
     context.clip();
-    // The default quality has no mipmaps, and drops thin lines from the overview.
-    context.imageSmoothingQuality = 'medium';
+    context.imageSmoothingQuality = needsMipmap ? 'medium' : 'low';
     context.drawImage(texture, rect.x, rect.y, rect.width, rect.height);
     context.restore();
   }

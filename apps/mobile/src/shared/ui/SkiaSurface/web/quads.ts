@@ -1,4 +1,4 @@
-import { containsRect, getUnion, intersectRects, toPixelRect } from '@halfsies/ink';
+import { containsRect, getUnion, intersectRects, MIPMAP_THRESHOLD, toPixelRect } from '@halfsies/ink';
 import type { Rect } from '@halfsies/shared';
 import type { SkImage } from '@shopify/react-native-skia';
 import type { DrawFrame } from '../types';
@@ -7,7 +7,13 @@ import type { DrawFrame } from '../types';
 const MAX_DAMAGE_RECTS = 24;
 
 /** A color or an image that covers `rect`, or repeats from it, and is visible within `clip`. */
-export type Quad = Readonly<{ source: string | SkImage; rect: Rect; clip: Rect; isRepeated?: boolean }>;
+export type Quad = Readonly<{
+  source: string | SkImage;
+  rect: Rect;
+  clip: Rect;
+  isRepeated?: boolean;
+  needsMipmap?: boolean;
+}>;
 
 export function recordQuads(draw: DrawFrame): Quad[] {
   const quads: Quad[] = [];
@@ -19,10 +25,11 @@ export function recordQuads(draw: DrawFrame): Quad[] {
       quads.push({ source: image, rect, clip, isRepeated: true });
     },
     drawTiles(clip, tiles, transform) {
+      const needsMipmap = transform.scale < MIPMAP_THRESHOLD;
       for (const tile of tiles) {
         // An edge between two pixels would be antialiased, which shows as a seam.
         const rect = toPixelRect(tile.rect, transform);
-        quads.push({ source: tile.image, rect, clip: intersectRects(rect, clip) });
+        quads.push({ source: tile.image, rect, clip: intersectRects(rect, clip), needsMipmap });
       }
     },
   });
