@@ -1,23 +1,54 @@
 import { intersectRects, STAGE_PADDING, toStageRect, type Viewport } from '@halfsies/ink';
-import { ZONE_RECTS, type Rect, type Zone } from '@halfsies/shared';
+import { clamp, getOppositeZone, ZONE_RECTS, type Rect, type Zone } from '@halfsies/shared';
 
-/** The box that holds a tag and its status, stacked away from the canvas's top edge. */
-type TagPosition = { box: Rect; alignItems: 'flex-start' | 'flex-end'; flexDirection: 'column' | 'column-reverse' };
+type TagPosition = {
+  /** Holds a tag and its status, stacked away from the canvas's top edge. */
+  box: Rect;
+  /** Holds the status instead, if `box` is too short for both. */
+  statusBox?: Rect;
+  alignItems: 'flex-start' | 'flex-end';
+  flexDirection: 'column' | 'column-reverse';
+};
 
-/** Room for a tag and the partner's status. */
-const BOX_HEIGHT = 76;
+/** Fits a tag and the Invite button in large text. */
+const BOX_HEIGHT = 88;
 const MIN_HEIGHT_ABOVE = 56;
-const MIN_WIDTH_INSIDE = 48;
-const MIN_WIDTH_BESIDE = 140;
+const MIN_WIDTH_BESIDE = 128;
+const MIN_VISIBLE_ZONE_WIDTH = 48;
+
+/** Fits "Former artist" in large text. */
+const MIN_WIDTH_INSIDE = 144;
+
+function getVisibleZoneRect({ transform, visibleRect }: Viewport, zone: Zone): Rect {
+  return toStageRect(intersectRects(ZONE_RECTS[zone], visibleRect), transform);
+}
+
+/** In the zone's outer corner, so that the tag of a narrow strip extends past the divider instead of being truncated. */
+function positionInsideCanvas(viewport: Viewport, zone: Zone): TagPosition {
+  const view = toStageRect(viewport.visibleRect, viewport.transform);
+  const minWidth = Math.min(MIN_WIDTH_INSIDE, view.width / 2);
+  const hasOtherTag = getVisibleZoneRect(viewport, getOppositeZone(zone)).width >= MIN_VISIBLE_ZONE_WIDTH;
+  const maxWidth = hasOtherTag ? view.width - minWidth : view.width;
+  const width = clamp(getVisibleZoneRect(viewport, zone).width, minWidth, maxWidth);
+  const isLeft = zone === 'left';
+  return {
+    box: { x: isLeft ? view.x : view.x + view.width - width, y: view.y, width, height: BOX_HEIGHT },
+    alignItems: isLeft ? 'flex-start' : 'flex-end',
+    flexDirection: 'column',
+  };
+}
 
 /** Prefers a position that covers no ink: above the canvas, then beside it. Returns null if the zone is out of view. */
-export function positionNameTag({ transform, visibleRect, split }: Viewport, zone: Zone): TagPosition | null {
-  const { x, y, width } = toStageRect(intersectRects(ZONE_RECTS[zone], visibleRect), transform);
-  if (width < MIN_WIDTH_INSIDE) return null;
+export function positionNameTag(viewport: Viewport, zone: Zone): TagPosition | null {
+  const { transform, split } = viewport;
+  const { x, y, width, height } = getVisibleZoneRect(viewport, zone);
+  if (width < MIN_VISIBLE_ZONE_WIDTH) return null;
 
   if (!split && y >= MIN_HEIGHT_ABOVE) {
     return {
       box: { x, y: 0, width, height: y },
+      // The canvas is centred, so the margin below it equals the one above.
+      statusBox: y < BOX_HEIGHT ? { x, y: y + height, width, height: y } : undefined,
       alignItems: 'flex-start',
       flexDirection: 'column-reverse',
     };
@@ -31,5 +62,5 @@ export function positionNameTag({ transform, visibleRect, split }: Viewport, zon
       flexDirection: 'column',
     };
   }
-  return { box: { x, y, width, height: BOX_HEIGHT }, alignItems: 'flex-start', flexDirection: 'column' };
+  return positionInsideCanvas(viewport, zone);
 }

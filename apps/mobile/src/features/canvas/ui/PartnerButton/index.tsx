@@ -1,3 +1,4 @@
+import { STAGE_PADDING } from '@halfsies/ink';
 import { HOST_ZONE } from '@halfsies/shared';
 import { findPartner } from '#shared/lib';
 import { useOpenRoom } from '#shared/model';
@@ -6,8 +7,8 @@ import { useOpenSheet } from '../../model/sheets';
 import { useIsPartnerOnline } from '../../model/useIsPartnerOnline';
 import { PartnerTag } from '../PartnerTag';
 
-/** The touch target is taller than the tag, and overhangs it equally above and below. */
-const TARGET_OVERHANG = 11;
+/** The touch target extends past the tag. The stage would clip more than its padding at the top. */
+const TARGET_OVERHANG = { top: STAGE_PADDING, bottom: 14 };
 
 /** The partner's tag. For the host it is also the button that removes the guest. */
 export function PartnerButton() {
@@ -21,7 +22,13 @@ export function PartnerButton() {
     <Touchable
       label={`Remove ${partner.displayName}, ${isOnline ? 'online' : 'offline'}`}
       onPress={() => openSheet('RemoveGuest')}
-      sx={{ maxWidth: '100%', justifyContent: 'center', marginY: -TARGET_OVERHANG }}
+      sx={{
+        maxWidth: '100%',
+        paddingTop: TARGET_OVERHANG.top,
+        marginTop: -TARGET_OVERHANG.top,
+        paddingBottom: TARGET_OVERHANG.bottom,
+        marginBottom: -TARGET_OVERHANG.bottom,
+      }}
     >
       <PartnerTag />
     </Touchable>

@@ -1,4 +1,4 @@
-import { ZONES } from '@halfsies/shared';
+import { getOppositeZone } from '@halfsies/shared';
 import { findMember } from '#shared/lib';
 import { useOpenRoom } from '#shared/model';
 import { positionNameTag } from '../../lib/positionNameTag';
@@ -6,25 +6,58 @@ import { useViewportState } from '../../model/viewportStore';
 import { NameTag } from '../NameTag';
 import { PartnerButton } from '../PartnerButton';
 import { PartnerStatus } from '../PartnerStatus';
+import { PartnerTag } from '../PartnerTag';
 import { StageBox } from '../StageBox';
 
-export function ZoneTags() {
+function OwnZoneTag() {
   const { room } = useOpenRoom();
   const viewport = useViewportState((state) => state.viewport);
+  const position = positionNameTag(viewport, room.zone);
+  if (!position) return null;
 
-  return ZONES.map((zone) => {
-    const position = positionNameTag(viewport, zone);
-    if (!position) return null;
-    const { box, ...alignment } = position;
+  const { box, alignItems, flexDirection } = position;
+  return (
+    <StageBox rect={box} style={{ alignItems, flexDirection }}>
+      <NameTag zone={room.zone} name={findMember(room, room.zone)?.displayName ?? ''} isOwn />
+    </StageBox>
+  );
+}
+
+function PartnerZoneTag() {
+  const { room } = useOpenRoom();
+  const viewport = useViewportState((state) => state.viewport);
+  const position = positionNameTag(viewport, getOppositeZone(room.zone));
+  if (!position) return null;
+
+  const { box, statusBox, ...alignment } = position;
+  // `PartnerPanel` has the button and the status. This tag can overlap the user's zone, so it takes no touches.
+  if (viewport.split) {
     return (
-      <StageBox key={zone} rect={box} style={{ ...alignment, gap: 2 }}>
-        {zone === room.zone ? (
-          <NameTag zone={zone} name={findMember(room, zone)?.displayName ?? ''} isOwn />
-        ) : (
-          <PartnerButton />
-        )}
-        {zone !== room.zone && !viewport.split && <PartnerStatus />}
+      <StageBox rect={box} style={alignment}>
+        <PartnerTag />
       </StageBox>
     );
-  });
+  }
+  return (
+    <>
+      <StageBox rect={box} style={{ ...alignment, gap: 2 }}>
+        <PartnerButton />
+        {!statusBox && <PartnerStatus />}
+      </StageBox>
+      {statusBox && (
+        <StageBox rect={statusBox} style={{ alignItems: 'flex-start', paddingTop: 2 }}>
+          <PartnerStatus />
+        </StageBox>
+      )}
+    </>
+  );
+}
+
+export function ZoneTags() {
+  return (
+    <>
+      <OwnZoneTag />
+      <PartnerZoneTag />
+    </>
+  );
 }
