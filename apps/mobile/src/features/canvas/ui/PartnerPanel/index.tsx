@@ -14,7 +14,7 @@ export function PartnerPanel() {
   return (
     <StageBox rect={area} style={{ alignItems: 'flex-start', justifyContent: 'center', gap: 4, paddingLeft: 4 }}>
       {isVacant ? (
-        <Text variant="caption" allowFontScaling={false}>
+        <Text variant="caption" allowFontScaling={false} sx={{ lineHeight: 16 }}>
           The right half is waiting for someone.
         </Text>
       ) : (

@@ -6,7 +6,9 @@ import { findVacantZone } from '../../lib/findVacantZone';
 import { useViewportState } from '../../model/viewportStore';
 import { StageBox } from '../StageBox';
 
-const MIN_WIDTH_IN_VIEW = 100;
+/** Fits the label on three lines of caption text. */
+const MIN_WIDTH_IN_VIEW = 76;
+const MIN_WIDTH_FOR_SMALL_TEXT = 100;
 
 /** The guest's zone in the view or, if too little of it shows there, in the overview beside the frame. */
 function findLabelRect({ transform, visibleRect, split }: Viewport): Rect {
@@ -22,15 +24,17 @@ function findLabelRect({ transform, visibleRect, split }: Viewport): Rect {
 export function WaitingLabel() {
   const rect = findLabelRect(useViewportState((state) => state.viewport));
   const isOverInk = useRoomSessionState(findVacantZone) === undefined;
+  const isNarrow = rect.width < MIN_WIDTH_FOR_SMALL_TEXT;
+  const spacing = isNarrow ? { lineHeight: 16 } : { paddingX: 4 };
   return (
     <StageBox
       rect={rect}
       style={{ alignItems: 'center', justifyContent: isOverInk ? 'flex-end' : 'center', pointerEvents: 'none' }}
     >
       <Text
-        variant={rect.width >= MIN_WIDTH_IN_VIEW ? 'small' : 'caption'}
+        variant={isNarrow ? 'caption' : 'small'}
         allowFontScaling={false}
-        sx={{ color: 'raised', textAlign: 'center', backgroundColor: isOverInk ? 'text' : undefined }}
+        sx={{ ...spacing, color: 'raised', textAlign: 'center', backgroundColor: isOverInk ? 'text' : undefined }}
       >
         Waiting for partner – share code
       </Text>
