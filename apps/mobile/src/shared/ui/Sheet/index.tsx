@@ -1,12 +1,14 @@
-import { ScrollView, Text, View } from 'dripsy';
+import { ScrollView, View } from 'dripsy';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { theme } from '#shared/config';
+import { CompactText } from '../CompactText';
 import { IconButton } from '../IconButton';
 import { NoticeLayer } from '../NoticeLayer';
+import { useHasWideSheets } from '../useHasWideSheets';
 import { useViewSx } from '../useViewSx';
 
 type Props = {
@@ -17,6 +19,7 @@ type Props = {
   children: ReactNode;
 };
 
+const MAX_WIDE_SHEET_WIDTH = 720;
 const ENTRY_OFFSET = 48;
 const ENTRY_TIMING = { duration: 120, easing: Easing.steps(3) };
 
@@ -24,14 +27,17 @@ const ENTRY_TIMING = { duration: 120, easing: Easing.steps(3) };
 export function Sheet({ title, onClose, footer, children }: Props) {
   const resolveSx = useViewSx();
   const insets = useSafeAreaInsets();
+  const isWide = useHasWideSheets();
   const offset = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offset.set(withTiming(0, ENTRY_TIMING)), [offset]);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
   const panelStyle = resolveSx({
     ...theme.layout.column,
+    ...(isWide && { maxWidth: MAX_WIDE_SHEET_WIDTH }),
     flexShrink: 1,
     marginTop: insets.top + theme.space.sm,
+    paddingBottom: insets.bottom + theme.space.sm,
     backgroundColor: 'panel',
     borderTopWidth: 3,
     borderColor: 'brightViolet',
@@ -54,12 +60,15 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.keyboardArea, { paddingLeft: insets.left, paddingRight: insets.right }]}
+        >
           <Animated.View style={[panelStyle, entryStyle]} onAccessibilityEscape={onClose}>
             <View variant="layout.row" sx={{ paddingLeft: 'md', paddingRight: 'sm', paddingTop: 'sm' }}>
-              <Text role="heading" variant="title" sx={{ flex: 1 }}>
+              <CompactText role="heading" variant="title" numberOfLines={2} sx={{ flex: 1 }}>
                 {title}
-              </Text>
+              </CompactText>
               <IconButton label="Close" icon="close" onPress={onClose} />
             </View>
             <ScrollView
@@ -68,7 +77,9 @@ export function Sheet({ title, onClose, footer, children }: Props) {
             >
               {children}
             </ScrollView>
-            <View sx={{ paddingX: 'md', paddingTop: 'xs', paddingBottom: insets.bottom + 12 }}>{footer}</View>
+            {footer && (
+              <View sx={{ paddingX: 'md', paddingTop: 'sm', borderTopWidth: 2, borderColor: 'outline' }}>{footer}</View>
+            )}
           </Animated.View>
         </KeyboardAvoidingView>
         {/* The modal covers the app's own layer. */}

@@ -3,7 +3,7 @@ import { View } from 'dripsy';
 import { Image, StyleSheet } from 'react-native';
 import { BRUSH_LABELS } from '#shared/config';
 import { usePreferencesStore } from '#shared/model';
-import { CompactText, Icon, Tile } from '#shared/ui';
+import { CompactText, Icon, Tile, useHasWideSheets } from '#shared/ui';
 import { BRUSH_PREVIEW_SIZE, useBrushPreview } from '../../model/useBrushPreview';
 
 type Props = { brush: Brush; onSelect: () => void };
@@ -12,13 +12,15 @@ export function BrushTile({ brush, onSelect }: Props) {
   const isSelected = usePreferencesStore((state) => state.brush === brush);
   const color = usePreferencesStore((state) => state.color);
   const uri = useBrushPreview(brush, color);
+  // Five or two columns, less the gaps between them.
+  const flexBasis = useHasWideSheets() ? '18%' : '40%';
 
   return (
     <Tile
       label={BRUSH_LABELS[brush]}
       isSelected={isSelected}
       onPress={onSelect}
-      sx={{ flexBasis: '40%', flexGrow: 1 }}
+      sx={{ flexBasis, flexGrow: 1 }}
       contentSx={{ paddingTop: 'sm' }}
     >
       <View

@@ -1,7 +1,7 @@
 import { View } from 'dripsy';
 import { useState } from 'react';
 import { selectColor, setEyedropperActive, usePreferencesStore } from '#shared/model';
-import { Button, ErrorText, Frame, Sheet, TextField } from '#shared/ui';
+import { Button, ErrorText, Frame, Sheet, SheetColumns, TextField } from '#shared/ui';
 import { CURATED_COLORS } from '../../config/palettes';
 import { createColorDraft, createDraftFromHsl, createDraftFromText } from '../../model/colorDraft';
 import { ColorTabs, type ColorTab } from '../ColorTabs';
@@ -58,16 +58,23 @@ export function ColorSheet({ onClose }: Props) {
     </>
   );
 
-  return (
-    <Sheet title="Color" footer={hexForm} onClose={onClose}>
+  const picker = (
+    <>
       <ColorTabs value={tab} onChange={setTab} />
       <View sx={{ minHeight: 192, justifyContent: 'space-evenly' }}>
         {tab === 'Curated' && <SwatchGrid colors={CURATED_COLORS} columnCount={5} onApply={applyColor} />}
         {tab === 'Themes' && <ThemePalettes onApply={applyColor} />}
         {tab === 'Wheel' && <HslSliders hsl={draft.hsl} onChange={(hsl) => setDraft(createDraftFromHsl(hsl))} />}
       </View>
-      <RecentColors onApply={applyColor} onStartEyedropper={startEyedropper} />
-      <SavedColors colorToSave={isValid ? draft.hex : null} onApply={applyColor} />
+    </>
+  );
+
+  return (
+    <Sheet title="Color" footer={hexForm} onClose={onClose}>
+      <SheetColumns leading={picker}>
+        <RecentColors onApply={applyColor} onStartEyedropper={startEyedropper} />
+        <SavedColors colorToSave={isValid ? draft.hex : null} onApply={applyColor} />
+      </SheetColumns>
     </Sheet>
   );
 }

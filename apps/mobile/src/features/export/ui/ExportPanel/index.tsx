@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { renderPng, useSkia, type ImageFile, type JobOptions } from '#shared/lib';
 import { useAccount, useOpenRoom } from '#shared/model';
-import { Button, ErrorText, ImageActions, PictureBox, Spinner } from '#shared/ui';
+import { Button, ErrorText, ImageActions, PictureBox, SheetColumns, Spinner } from '#shared/ui';
 import { RESOLUTIONS, type Resolution } from '../../config/resolutions';
 import { useExportPreview } from '../../model/useExportPreview';
 import { ResolutionPicker } from '../ResolutionPicker';
@@ -28,16 +28,19 @@ export function ExportPanel({ strokes, onOpenReplay }: Props) {
     [Skia, code, resolution, picture],
   );
 
+  const previewBox = (
+    <PictureBox label="Preview">
+      {preview.isPending && <Spinner />}
+      {preview.isError && <ErrorText message="The preview could not be drawn" />}
+      {preview.isSuccess && <Image source={{ uri: preview.data }} style={StyleSheet.absoluteFill} />}
+    </PictureBox>
+  );
+
   return (
-    <>
-      <PictureBox label="Preview">
-        {preview.isPending && <Spinner />}
-        {preview.isError && <ErrorText message="The preview could not be drawn" />}
-        {preview.isSuccess && <Image source={{ uri: preview.data }} style={StyleSheet.absoluteFill} />}
-      </PictureBox>
+    <SheetColumns leading={previewBox}>
       <ResolutionPicker value={resolution} onChange={setResolution} />
       <ImageActions createImage={createImage} progressLabel="Making your picture" />
       {!isEmpty && <Button label="Replay" icon="play" tone="neutral" onPress={onOpenReplay} />}
-    </>
+    </SheetColumns>
   );
 }

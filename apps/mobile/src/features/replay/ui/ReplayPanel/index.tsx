@@ -2,7 +2,7 @@ import { createReplayTimeline, type ZoneStrokes } from '@halfsies/ink';
 import { useCallback, useMemo } from 'react';
 import { useSkia, type ImageFile, type JobOptions } from '#shared/lib';
 import { useOpenRoom } from '#shared/model';
-import { ImageActions } from '#shared/ui';
+import { ImageActions, SheetColumns } from '#shared/ui';
 import { encodeReplayGif } from '../../lib/encodeReplayGif';
 import { createPlaybackStore } from '../../model/playbackStore';
 import { PlaybackControls } from '../PlaybackControls';
@@ -26,10 +26,9 @@ export function ReplayPanel({ strokes }: Props) {
   );
 
   return (
-    <>
-      <ReplayView timeline={timeline} playback={playback} />
+    <SheetColumns leading={<ReplayView timeline={timeline} playback={playback} />}>
       <PlaybackControls playback={playback} />
       <ImageActions createImage={createImage} progressLabel="Making your GIF" saveLabel="Save GIF" />
-    </>
+    </SheetColumns>
   );
 }
