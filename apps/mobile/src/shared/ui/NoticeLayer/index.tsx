@@ -1,5 +1,5 @@
 import { Text, View } from 'dripsy';
-import type { ColorName } from '#shared/config';
+import { MAX_COMPACT_FONT_SCALE, type ColorName } from '#shared/config';
 import { useNoticeStore, type NoticeTone } from '#shared/model';
 import { Frame } from '../Frame';
 import { useAnnouncement } from '../useAnnouncement';
@@ -8,7 +8,7 @@ type Props = { showsErrorsOnly?: boolean };
 
 const BORDER_COLORS: Record<NoticeTone, ColorName> = { info: 'mint', hint: 'amber', error: 'red' };
 
-/** Floats above every screen, clear of the toolbar, and lets touches through. */
+/** Floats above every screen, clear of the toolbar and the offline banner, and lets touches through. */
 export function NoticeLayer({ showsErrorsOnly = false }: Props) {
   const notice = useNoticeStore((state) => (showsErrorsOnly && state.notice?.tone !== 'error' ? null : state.notice));
   useAnnouncement(notice?.message);
@@ -16,14 +16,19 @@ export function NoticeLayer({ showsErrorsOnly = false }: Props) {
     <View
       role="status"
       variant="layout.column"
-      sx={{ position: 'absolute', bottom: '26%', alignItems: 'center', paddingX: 'md', pointerEvents: 'none' }}
+      sx={{ position: 'absolute', bottom: '29%', alignItems: 'center', paddingX: 'md', pointerEvents: 'none' }}
     >
       {notice && (
         <Frame
           borderColor={BORDER_COLORS[notice.tone]}
-          sx={{ backgroundColor: 'raised', paddingX: 'md', paddingY: 'sm' }}
+          sx={{ maxWidth: '100%', backgroundColor: 'raised', paddingX: 'md', paddingY: 'sm' }}
         >
-          <Text variant="small" sx={{ color: 'text', textAlign: 'center' }}>
+          {/* A message can start with a right-to-left name, which would otherwise set its direction. */}
+          <Text
+            variant="small"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            sx={{ color: 'text', textAlign: 'center', writingDirection: 'ltr' }}
+          >
             {notice.message}
           </Text>
         </Frame>
