@@ -15,7 +15,7 @@ export function ProgressBar({ label, fraction }: Props) {
       aria-valuenow={percent}
       sx={{ gap: 4 }}
     >
-      <CompactText variant="caption">{`${label} · ${percent}%`}</CompactText>
+      <CompactText variant="caption" numberOfLines={2}>{`${label} · ${percent}%`}</CompactText>
       <View sx={{ height: 6, backgroundColor: 'line' }}>
         <View sx={{ height: 6, backgroundColor: 'mint' }} style={{ width: `${percent}%` }} />
       </View>

@@ -1,6 +1,7 @@
 import { Text, View } from 'dripsy';
 import { useEffect, useState } from 'react';
 import { Dimensions } from 'react-native';
+import { MAX_COMPACT_FONT_SCALE } from '#shared/config';
 import { setEyedropperActive, useOpenRoom } from '#shared/model';
 import { Bar } from '#shared/ui';
 import { OpenSheetContext, type CanvasSheetName } from '../../model/sheets';
@@ -29,7 +30,11 @@ export function CanvasScreen({ isSheetOpen, onOpenSheet }: Props) {
           <Stage />
           <Bar edge="bottom">
             {room.status === 'closed' ? (
-              <Text variant="small" sx={{ padding: 'sm', textAlign: 'center' }}>
+              <Text
+                variant="small"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                sx={{ padding: 'sm', textAlign: 'center' }}
+              >
                 This room is closed. You can still view and export the picture.
               </Text>
             ) : (

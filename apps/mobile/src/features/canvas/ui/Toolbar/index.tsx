@@ -1,5 +1,6 @@
 import { STABILIZER_LEVELS } from '@halfsies/ink';
 import { View } from 'dripsy';
+import { useWindowDimensions } from 'react-native';
 import { BRUSH_LABELS, STABILIZER_LABELS } from '#shared/config';
 import { updatePreferences, useEyedropperStore, usePreferencesStore } from '#shared/model';
 import { CompactText, Frame, Icon, Tile, Touchable } from '#shared/ui';
@@ -9,11 +10,15 @@ import { useHasWideBars } from '../../model/useHasWideBars';
 import { EyedropperPrompt } from './EyedropperPrompt';
 import { SizeControl } from './SizeControl';
 
-const WIDE_BRUSH_WIDTH = 170;
+const WIDE_BRUSH_WIDTH = 184;
+
+/** Below this, the longest brush name needs the chevron's space in large text. */
+const MIN_WINDOW_WIDTH_FOR_CHEVRON = 360;
 
 export function Toolbar() {
   const openSheet = useOpenSheet();
   const isWide = useHasWideBars();
+  const hasChevron = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_CHEVRON;
   const brush = usePreferencesStore((state) => state.brush);
   const color = usePreferencesStore((state) => state.color);
   const stabilizer = usePreferencesStore((state) => state.stabilizer);
@@ -32,7 +37,7 @@ export function Toolbar() {
           <CompactText variant="smallBold" sx={{ flex: 1 }}>
             {BRUSH_LABELS[brush]}
           </CompactText>
-          <Icon name="chevronUp" />
+          {hasChevron && <Icon name="chevronUp" />}
         </Tile>
         <Touchable label={`Color: ${color}`} onPress={() => openSheet('Color')}>
           <Frame borderColor="text" sx={{ flexGrow: 1, width: 48, backgroundColor: color }} />
@@ -42,6 +47,7 @@ export function Toolbar() {
           label={`Stabilizer: ${STABILIZER_LABELS[stabilizer]}`}
           onPress={() => updatePreferences({ stabilizer: getNextOption(STABILIZER_LEVELS, stabilizer) })}
           sx={{ minWidth: 84 }}
+          contentSx={{ paddingX: 'xs' }}
         >
           <CompactText variant="caption" sx={{ lineHeight: 16 }}>
             Stabilizer

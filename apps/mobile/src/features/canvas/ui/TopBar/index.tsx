@@ -7,7 +7,7 @@ import { useRoomSharing } from '../../model/useRoomSharing';
 import { EditButtons } from './EditButtons';
 import { ViewSwitch } from './ViewSwitch';
 
-const WIDE_CODE_WIDTH = 240;
+const WIDE_CODE_WIDTH = 284;
 
 export function TopBar() {
   const { code } = useOpenRoom().room;
@@ -25,7 +25,7 @@ export function TopBar() {
           sx={isWide ? { width: WIDE_CODE_WIDTH, flexShrink: 1 } : { flex: 1 }}
           contentSx={{ flexDirection: 'row' }}
         >
-          <CompactText variant="smallBold" numberOfLines={2} sx={{ flex: 1, color: 'mint', lineHeight: 18 }}>
+          <CompactText variant="smallBold" numberOfLines={3} sx={{ flex: 1, color: 'mint', lineHeight: 18 }}>
             {code}
           </CompactText>
           <Icon name="copy" />

@@ -12,8 +12,8 @@ export function SavedColors({ colorToSave, onApply }: Props) {
 
   return (
     <View sx={{ gap: 2 }}>
-      <View variant="layout.row" sx={{ gap: 8 }}>
-        <Text variant="caption" sx={{ flex: 1 }}>
+      <View variant="layout.row" sx={{ flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 }}>
+        <Text variant="caption" sx={{ flexShrink: 1 }}>
           {savedColors?.length ? 'Saved colors · hold to remove' : 'Saved colors'}
         </Text>
         {savedColors && <Text variant="caption">{`${savedColors.length} / ${MAX_SAVED_COLORS}`}</Text>}

@@ -14,8 +14,12 @@ export function EmptyRoomList({ isLoading }: Props) {
       ) : (
         <>
           <Icon name="images" color="muted" scale={2} />
-          <Text variant="smallBold">No rooms yet</Text>
-          <Text variant="caption">Create one and send the code.</Text>
+          <Text variant="smallBold" sx={{ textAlign: 'center' }}>
+            No rooms yet
+          </Text>
+          <Text variant="caption" sx={{ textAlign: 'center' }}>
+            Create one and send the code.
+          </Text>
         </>
       )}
     </View>

@@ -37,10 +37,12 @@ export function RecentRoomRow({ room }: Props) {
           <CompactText variant="smallBold" numberOfLines={2} sx={{ color: 'mint' }}>
             {room.code}
           </CompactText>
-          <CompactText variant="small" sx={{ color: 'text' }}>
+          <CompactText variant="small" numberOfLines={2} sx={{ color: 'text' }}>
             {partner}
           </CompactText>
-          <CompactText variant="caption">{activity}</CompactText>
+          <CompactText variant="caption" numberOfLines={2}>
+            {activity}
+          </CompactText>
         </View>
         <Icon name="chevronRight" />
       </Frame>
