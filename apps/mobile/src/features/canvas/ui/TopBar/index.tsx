@@ -10,7 +10,7 @@ import { ViewSwitch } from './ViewSwitch';
 const WIDE_CODE_WIDTH = 284;
 
 export function TopBar() {
-  const { code } = useOpenRoom().room;
+  const { code, status } = useOpenRoom().room;
   const openSheet = useOpenSheet();
   const { copyCode, shareLink } = useRoomSharing();
   const isWide = useHasWideBars();
@@ -30,7 +30,7 @@ export function TopBar() {
           </CompactText>
           <Icon name="copy" />
         </Tile>
-        <IconButton label="Share link" icon="upload" onPress={shareLink} />
+        {status !== 'closed' && <IconButton label="Share link" icon="upload" onPress={shareLink} />}
         {isWide && (
           <View variant="layout.row" sx={{ marginLeft: 'auto' }}>
             <ViewSwitch />
