@@ -18,12 +18,13 @@ export function JoinForm() {
   }
 
   function submitCode(): void {
+    // In a short window the keyboard would cover an error below the field.
+    Keyboard.dismiss();
     const code = parseRoomCode(text);
     setIsMalformed(code === null);
     if (code === null) return;
     seatRequest.mutate(code, {
       onSuccess: () => {
-        Keyboard.dismiss();
         setText('');
         navigateToRoomAsMember(code);
       },
@@ -51,7 +52,7 @@ export function JoinForm() {
           tone="secondary"
           isBusy={seatRequest.isPending}
           onPress={submitCode}
-          sx={{ minWidth: 92 }}
+          sx={{ minWidth: '22%' }}
         />
       </View>
       {isMalformed && <ErrorText message={ERROR_MESSAGES.invalid_room_code} />}

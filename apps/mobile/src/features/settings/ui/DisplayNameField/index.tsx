@@ -23,7 +23,11 @@ export function DisplayNameField() {
 
   return (
     <View sx={{ gap: 4 }}>
-      <Text variant="small">Display name</Text>
+      {/* The error appears while typing, so it is above the field, where the keyboard cannot cover it. */}
+      <View variant="layout.row" sx={{ flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 8 }}>
+        <Text variant="small">Display name</Text>
+        {validationMessage && <ErrorText message={validationMessage} />}
+      </View>
       <View variant="layout.row" sx={{ gap: 4 }}>
         <TextField
           label="Display name"
@@ -36,7 +40,6 @@ export function DisplayNameField() {
         />
         {canSave && <Button label="Save" tone="secondary" isBusy={rename.isPending} onPress={saveName} />}
       </View>
-      {validationMessage && <ErrorText message={validationMessage} />}
       {Array.from(name.trim()).length > MAX_DISPLAY_NAME_LENGTH && (
         <Text variant="caption">{`Only the first ${MAX_DISPLAY_NAME_LENGTH} characters are kept`}</Text>
       )}
