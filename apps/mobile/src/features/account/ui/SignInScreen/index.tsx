@@ -14,6 +14,9 @@ const HERO_WINDOW_FRACTION = 0.28;
 /** In a shorter window the picture would push the button off the screen. */
 const MIN_WINDOW_HEIGHT_FOR_HERO = 520;
 
+/** Opaque, because a star between the letters reads as an accent or a full stop. */
+const TEXT_OVER_STARS_SX = { backgroundColor: 'night', textAlign: 'center' } as const;
+
 export function SignInScreen() {
   const isSignedIn = useSessionStore((state) => state.session !== null);
   const { startSignIn, isPending, hasFailed } = useSignIn();
@@ -30,10 +33,10 @@ export function SignInScreen() {
           </Frame>
         )}
         <Wordmark variant="hero" />
-        <Text sx={{ color: 'muted', textAlign: 'center' }}>One canvas. Half each.</Text>
+        <Text sx={{ ...TEXT_OVER_STARS_SX, color: 'muted' }}>One canvas. Half each.</Text>
       </View>
       <View sx={{ alignItems: 'center', gap: 12 }}>
-        {hasFailed && <ErrorText message={ERROR_MESSAGES.sign_in_failed} />}
+        {hasFailed && <ErrorText message={ERROR_MESSAGES.sign_in_failed} sx={TEXT_OVER_STARS_SX} />}
         <Button
           label="Continue with Google"
           icon="google"
@@ -42,7 +45,7 @@ export function SignInScreen() {
           onPress={startSignIn}
           sx={{ alignSelf: 'stretch' }}
         />
-        <Text variant="caption" sx={{ textAlign: 'center' }}>
+        <Text variant="caption" sx={TEXT_OVER_STARS_SX}>
           We keep your display name, an ID and your drawings. Free, no ads.
         </Text>
       </View>
