@@ -10,6 +10,7 @@ import { IconButton } from '../IconButton';
 import { NoticeLayer } from '../NoticeLayer';
 import { useHasWideSheets } from '../useHasWideSheets';
 import { useViewSx } from '../useViewSx';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 type Props = {
   title: string;
@@ -28,6 +29,9 @@ export function Sheet({ title, onClose, footer, children }: Props) {
   const resolveSx = useViewSx();
   const insets = useSafeAreaInsets();
   const isWide = useHasWideSheets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  // Above the keyboard of a sideways phone, only the footer fits.
+  const hasHeader = !(isWide && isKeyboardVisible);
   const offset = useSharedValue(ENTRY_OFFSET);
   useEffect(() => offset.set(withTiming(0, ENTRY_TIMING)), [offset]);
   const entryStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -37,7 +41,7 @@ export function Sheet({ title, onClose, footer, children }: Props) {
     ...(isWide && { maxWidth: MAX_WIDE_SHEET_WIDTH }),
     flexShrink: 1,
     marginTop: insets.top + theme.space.sm,
-    paddingBottom: insets.bottom + theme.space.sm,
+    paddingBottom: (isKeyboardVisible ? 0 : insets.bottom) + theme.space.sm,
     backgroundColor: 'panel',
     borderTopWidth: 3,
     borderColor: 'brightViolet',
@@ -65,12 +69,14 @@ export function Sheet({ title, onClose, footer, children }: Props) {
           style={[styles.keyboardArea, { paddingLeft: insets.left, paddingRight: insets.right }]}
         >
           <Animated.View style={[panelStyle, entryStyle]} onAccessibilityEscape={onClose}>
-            <View variant="layout.row" sx={{ paddingLeft: 'md', paddingRight: 'sm', paddingTop: 'sm' }}>
-              <CompactText role="heading" variant="title" numberOfLines={2} sx={{ flex: 1 }}>
-                {title}
-              </CompactText>
-              <IconButton label="Close" icon="close" onPress={onClose} />
-            </View>
+            {hasHeader && (
+              <View variant="layout.row" sx={{ paddingLeft: 'md', paddingRight: 'sm', paddingTop: 'sm' }}>
+                <CompactText role="heading" variant="title" numberOfLines={2} sx={{ flex: 1 }}>
+                  {title}
+                </CompactText>
+                <IconButton label="Close" icon="close" onPress={onClose} />
+              </View>
+            )}
             <ScrollView
               keyboardShouldPersistTaps="handled"
               contentContainerSx={{ gap: 12, paddingX: 'md', paddingY: 'sm' }}
