@@ -8,6 +8,8 @@ import type { SeatFailure } from '../../model/useInviteSeat';
 
 type Props = { session: RoomSession; seatFailure: SeatFailure | null; children: ReactNode };
 
+const NO_SEAT_ADVICE = 'Ask for a new invite, or create a room.';
+
 export function RoomProvider({ session, seatFailure, children }: Props) {
   const account = useAccount();
   const room = useStore(session.state, (state) => state.room);
@@ -15,19 +17,20 @@ export function RoomProvider({ session, seatFailure, children }: Props) {
   const isHydrated = useStore(session.state, (state) => state.isHydrated);
   const isOffline = useIsOffline();
   const openRoom = useMemo(() => room && { session, room }, [session, room]);
+  // After any other error, unsent strokes must stay on the device.
+  const hasLostSeat = error?.code === 'not_a_member' || error?.code === 'removed_from_room';
 
   useEffect(() => {
-    // Only these two errors say that the seat is gone. After any other, unsent strokes must stay on the device.
-    const hasLostSeat = error?.code === 'not_a_member' || error?.code === 'removed_from_room';
     if (hasLostSeat) void deleteLocalRoom(account, session.code);
     else if (room) recordRoomVisit(room);
-  }, [account, session, room, error]);
+  }, [account, session, room, hasLostSeat]);
 
   if (openRoom && !error) return <OpenRoomContext value={openRoom}>{children}</OpenRoomContext>;
   if (seatFailure && (error ? error.code === 'not_a_member' : isOffline)) {
-    return <MessageScreen title={seatFailure.message} onRetry={seatFailure.retry} />;
+    const description = seatFailure.retry ? undefined : NO_SEAT_ADVICE;
+    return <MessageScreen title={seatFailure.message} description={description} onRetry={seatFailure.retry} />;
   }
-  if (error) return <MessageScreen title={error.message} />;
+  if (error) return <MessageScreen title={error.message} description={hasLostSeat ? NO_SEAT_ADVICE : undefined} />;
   if (!isHydrated || !isOffline) return <LoadingScreen message="Opening the room…" />;
   return (
     <MessageScreen
