@@ -1,5 +1,6 @@
 import { View } from 'dripsy';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { selectColor, setEyedropperActive, usePreferencesStore } from '#shared/model';
 import { Button, ErrorText, Frame, Sheet, SheetColumns, TextField } from '#shared/ui';
 import { CURATED_COLORS } from '../../config/palettes';
@@ -13,9 +14,16 @@ import { ThemePalettes } from '../ThemePalettes';
 
 type Props = { onClose: () => void };
 
+/** Where the window has the space, every tab is as tall as Themes, so that the tabs stay under the finger. */
+const TALL_WINDOW_HEIGHT = 700;
+const THEMES_TAB_HEIGHT = 272;
+const MIN_TAB_HEIGHT = 192;
+const CURATED_ROW_COUNT = 4;
+
 export function ColorSheet({ onClose }: Props) {
   const [tab, setTab] = useState<ColorTab>('Curated');
   const [draft, setDraft] = useState(() => createColorDraft(usePreferencesStore.getState().color));
+  const tabHeight = useWindowDimensions().height >= TALL_WINDOW_HEIGHT ? THEMES_TAB_HEIGHT : MIN_TAB_HEIGHT;
   const isValid = draft.error === undefined;
 
   function applyColor(hex: string): void {
@@ -61,8 +69,15 @@ export function ColorSheet({ onClose }: Props) {
   const picker = (
     <>
       <ColorTabs value={tab} onChange={setTab} />
-      <View sx={{ minHeight: 192, justifyContent: 'space-evenly' }}>
-        {tab === 'Curated' && <SwatchGrid colors={CURATED_COLORS} columnCount={5} onApply={applyColor} />}
+      <View sx={{ minHeight: tabHeight, justifyContent: 'space-evenly' }}>
+        {tab === 'Curated' && (
+          <SwatchGrid
+            colors={CURATED_COLORS}
+            columnCount={5}
+            rowHeight={tabHeight / CURATED_ROW_COUNT}
+            onApply={applyColor}
+          />
+        )}
         {tab === 'Themes' && <ThemePalettes onApply={applyColor} />}
         {tab === 'Wheel' && <HslSliders hsl={draft.hsl} onChange={(hsl) => setDraft(createDraftFromHsl(hsl))} />}
       </View>

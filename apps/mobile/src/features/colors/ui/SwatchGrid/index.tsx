@@ -1,9 +1,15 @@
 import { Text, View } from 'dripsy';
 import { Swatch } from '../Swatch';
 
-type Props = { title?: string; colors: string[]; columnCount: number; onApply: (hex: string) => void };
+type Props = {
+  title?: string;
+  colors: string[];
+  columnCount: number;
+  rowHeight?: number;
+  onApply: (hex: string) => void;
+};
 
-export function SwatchGrid({ title, colors, columnCount, onApply }: Props) {
+export function SwatchGrid({ title, colors, columnCount, rowHeight = 48, onApply }: Props) {
   return (
     <View>
       {title && <Text variant="caption">{title}</Text>}
@@ -13,7 +19,7 @@ export function SwatchGrid({ title, colors, columnCount, onApply }: Props) {
             key={hex}
             hex={hex}
             onApply={onApply}
-            sx={{ width: `${100 / columnCount}%`, height: 48, padding: 2 }}
+            sx={{ width: `${100 / columnCount}%`, height: rowHeight, padding: 2 }}
           />
         ))}
       </View>
