@@ -1,17 +1,14 @@
 import { Text, View } from 'dripsy';
-import { StyleSheet } from 'react-native';
 import { MAX_COMPACT_FONT_SCALE } from '#shared/config';
 import { setEyedropperActive, useEyedropperStore } from '#shared/model';
 import { Frame, Icon, IconButton } from '#shared/ui';
 
-export function EyedropperPrompt() {
+type Props = { minHeight: number };
+
+export function EyedropperPrompt({ minHeight }: Props) {
   const previewColor = useEyedropperStore((state) => state.previewColor);
   return (
-    <View
-      variant="layout.row"
-      sx={{ gap: 12, paddingLeft: 'xs', backgroundColor: 'panel' }}
-      style={StyleSheet.absoluteFill}
-    >
+    <View variant="layout.row" sx={{ minHeight, gap: 12, paddingLeft: 'xs' }}>
       <Frame
         variant="layout.center"
         borderColor="text"

@@ -1,5 +1,6 @@
 import { STABILIZER_LEVELS } from '@halfsies/ink';
 import { View } from 'dripsy';
+import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { BRUSH_LABELS, STABILIZER_LABELS } from '#shared/config';
 import { updatePreferences, useEyedropperStore, usePreferencesStore } from '#shared/model';
@@ -23,9 +24,13 @@ export function Toolbar() {
   const color = usePreferencesStore((state) => state.color);
   const stabilizer = usePreferencesStore((state) => state.stabilizer);
   const isPickingColor = useEyedropperStore((state) => state.isActive);
+  const [height, setHeight] = useState(0);
+
+  // The same height keeps the canvas still.
+  if (isPickingColor) return <EyedropperPrompt minHeight={height} />;
 
   return (
-    <View sx={{ paddingTop: isWide ? 0 : 'xs' }}>
+    <View sx={{ paddingTop: isWide ? 0 : 'xs' }} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
       <View variant="layout.row" sx={{ gap: 6 }}>
         <Tile
           label={`Brush: ${BRUSH_LABELS[brush]}`}
@@ -58,7 +63,6 @@ export function Toolbar() {
         </Tile>
       </View>
       {!isWide && <SizeControl />}
-      {isPickingColor && <EyedropperPrompt />}
     </View>
   );
 }
