@@ -54,6 +54,22 @@ it.each([
   expect(decodePoints(clampPointsToZone(points, zone))).toEqual(expected);
 });
 
+it('returns the same array if every point is in range', () => {
+  const points = [1000, 0, 0, 999, 1399, 2 ** 31 - 1];
+  expect(clampPointsToZone(points, 'right')).toBe(points);
+});
+
+it.each([
+  { points: [999, 0, 0], expected: [1000, 0, 0] },
+  { points: [2000, 0, 0], expected: [1999, 0, 0] },
+  { points: [1000, -1, 0], expected: [1000, 0, 0] },
+  { points: [1000, 1400, 0], expected: [1000, 1399, 0] },
+  { points: [1000, 0, -1], expected: [1000, 0, 0] },
+  { points: [1000, 0, 2 ** 31], expected: [1000, 0, 2 ** 31 - 1] },
+])('clamps $points, which is out of range by one', ({ points, expected }) => {
+  expect(clampPointsToZone(points, 'right')).toEqual(expected);
+});
+
 it('keeps joined clamped batches valid for any 32-bit input', () => {
   const property = fc.property(fc.array(anyPoints, { minLength: 1 }), (batches) => {
     const encoder = new PointEncoder();

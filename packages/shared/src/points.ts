@@ -64,8 +64,19 @@ export class PointEncoder {
   }
 }
 
-export function clampPointsToZone(points: EncodedPoints, zone: Zone): number[] {
+function needsClamping(points: EncodedPoints, rect: Rect): boolean {
+  let isOutOfRange = false;
+  forEachPoint(points, (x, y, time) => {
+    const isInRect = x >= rect.x && x < rect.x + rect.width && y >= rect.y && y < rect.y + rect.height;
+    if (!isInRect || time < 0 || time > MAX_POINT_TIME_MS) isOutOfRange = true;
+  });
+  return isOutOfRange;
+}
+
+/** Returns `points` itself, not a copy, if no point has to move. */
+export function clampPointsToZone(points: number[], zone: Zone): number[] {
   const rect = ZONE_RECTS[zone];
+  if (!needsClamping(points, rect)) return points;
   const encoder = new PointEncoder();
   forEachPoint(points, (x, y, time) => encoder.appendClampedPoint(x, y, time, rect));
   return encoder.points;
