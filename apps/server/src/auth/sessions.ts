@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 import { isAnyOf, type Queryable } from '../db/database';
 import { sessions } from '../db/schema';
 import { RequestError } from '../lib/errors';
@@ -40,13 +40,15 @@ export async function authenticateToken(db: Queryable, token: string | undefined
   return { tokenHash, userId: session.userId };
 }
 
-/** Returns the token hashes of those `candidates` that are neither deleted nor expired. */
-export async function findValidTokenHashes(db: Queryable, candidates: Session[]): Promise<Set<string>> {
+/** A query for the token hashes of those `candidates` that are neither deleted nor expired. */
+export function selectValidTokenHashes(candidates: Session[]): SQL {
   const tokenHashes = candidates.map((session) => session.tokenHash);
-  const rows = await db
-    .select({ tokenHash: sessions.tokenHash })
-    .from(sessions)
-    .where(and(isAnyOf(sessions.tokenHash, tokenHashes), isUnexpired));
+  return sql`
+    select token_hash as "tokenHash" from sessions where ${isAnyOf(sessions.tokenHash, tokenHashes)} and ${isUnexpired}`;
+}
+
+export async function findValidTokenHashes(db: Queryable, candidates: Session[]): Promise<Set<string>> {
+  const { rows } = await db.execute<Pick<Session, 'tokenHash'>>(selectValidTokenHashes(candidates));
   return new Set(rows.map((row) => row.tokenHash));
 }
 

@@ -1,4 +1,4 @@
-import { findValidTokenHashes, type Session } from '../../auth/sessions';
+import type { Session } from '../../auth/sessions';
 import { runTransaction, type Database } from '../../db/database';
 import { RequestError } from '../../lib/errors';
 import { loadCancellations } from './cancellations';
@@ -20,9 +20,8 @@ export function commitChanges<Request extends ChangeRequest>(
   const sessions = requests.map((request) => request.session);
 
   return runTransaction(db, async (tx) => {
-    const { rooms, busyCodes } = await loadLockedRooms(tx, changes);
+    const { rooms, busyCodes, validTokenHashes } = await loadLockedRooms(tx, changes, sessions);
     const cancellations = await loadCancellations(tx, changes);
-    const validTokenHashes = await findValidTokenHashes(tx, sessions);
     const outcomes = new Map<Request, ChangeResult | RequestError>();
     const blockedUserIds = new Set<string>();
     for (const request of requests) {

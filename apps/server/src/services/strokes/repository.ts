@@ -1,38 +1,60 @@
 import type { StrokeReference } from '@halfsies/shared';
 import { sql } from 'drizzle-orm';
+import { selectValidTokenHashes, type Session } from '../../auth/sessions';
 import { isAnyOf, type Queryable } from '../../db/database';
 import { seats, strokes } from '../../db/schema';
 import { groupBy } from '../../lib/groupBy';
 import { lockRooms } from '../roomStatus';
 import type { LockedRoom, SeatRecord, StrokeRecord } from './types';
 
-function selectSeatRecords(tx: Queryable, codes: string[]): Promise<SeatRecord[]> {
-  const { id, roomCode, zone, userId, strokeCount, pointCount } = seats;
-  return tx.select({ id, roomCode, zone, userId, strokeCount, pointCount }).from(seats).where(isAnyOf(roomCode, codes));
-}
+/** `json_agg` returns null for no rows, and a timestamp as a string. */
+type AggregatedRecords = {
+  seats: SeatRecord[] | null;
+  strokes: (Omit<StrokeRecord, 'createdAt'> & { createdAt: string })[] | null;
+  validTokenHashes: string[] | null;
+};
 
-function selectStrokeRecords(tx: Queryable, references: StrokeReference[]): Promise<StrokeRecord[]> {
-  const { roomCode, id, seatId, pointCount, isPartial, status, seq, order, rev, createdAt } = strokes;
+/** One statement for three tables, because a round trip costs this process more CPU than its rows do. */
+async function selectRecords(tx: Queryable, references: StrokeReference[], sessions: Session[]) {
+  const codes = references.map((reference) => reference.code);
   const ids = references.map((reference) => reference.id);
-  return tx
-    .select({ roomCode, id, seatId, pointCount, isPartial, status, seq, order, rev, createdAt })
-    .from(strokes)
-    .where(isAnyOf(id, ids));
+  const { rows } = await tx.execute<AggregatedRecords>(sql`
+    with seat_records as (
+      select id, room_code as "roomCode", zone, user_id as "userId", stroke_count as "strokeCount",
+        point_count as "pointCount"
+      from seats where ${isAnyOf(seats.roomCode, codes)}
+    ), stroke_records as (
+      select room_code as "roomCode", id, seat_id as "seatId", point_count as "pointCount", is_partial as "isPartial",
+        status, seq, paint_order as "order", rev, created_at as "createdAt"
+      from strokes where ${isAnyOf(strokes.id, ids)}
+    ), valid_sessions as (${selectValidTokenHashes(sessions)})
+    select
+      (select json_agg(seat_records) from seat_records) as seats,
+      (select json_agg(stroke_records) from stroke_records) as strokes,
+      (select json_agg("tokenHash") from valid_sessions) as "validTokenHashes"`);
+  const [records] = rows;
+  return {
+    seatRecords: records?.seats ?? [],
+    strokeRecords: (records?.strokes ?? []).map((stroke) => ({ ...stroke, createdAt: new Date(stroke.createdAt) })),
+    validTokenHashes: new Set(records?.validTokenHashes),
+  };
 }
 
 /**
- * Locks the rooms that `references` name, and returns their working copies by code. It waits for no lock:
- * `busyCodes` are the rooms that another transaction holds.
+ * Locks the rooms that `references` name, and returns their working copies by code, and the token hashes of the valid
+ * `sessions`. It waits for no lock: `busyCodes` are the rooms that another transaction holds.
  */
 export async function loadLockedRooms(
   tx: Queryable,
   references: StrokeReference[],
-): Promise<{ rooms: Map<string, LockedRoom>; busyCodes: Set<string> }> {
+  sessions: Session[] = [],
+): Promise<{ rooms: Map<string, LockedRoom>; busyCodes: Set<string>; validTokenHashes: Set<string> }> {
   const codes = references.map((reference) => reference.code);
   const roomRows = await lockRooms(tx, codes, { skipLocked: true });
-  // Separate statements, so that they see what the lock's previous holder committed.
-  const seatsByCode = groupBy(await selectSeatRecords(tx, codes), (seat) => seat.roomCode);
-  const strokesByCode = groupBy(await selectStrokeRecords(tx, references), (stroke) => stroke.roomCode);
+  // A separate statement, so that it sees what the lock's previous holder committed.
+  const { seatRecords, strokeRecords, validTokenHashes } = await selectRecords(tx, references, sessions);
+  const seatsByCode = groupBy(seatRecords, (seat) => seat.roomCode);
+  const strokesByCode = groupBy(strokeRecords, (stroke) => stroke.roomCode);
 
   const lockedRooms = new Map<string, LockedRoom>();
   for (const { code, status, rev } of roomRows) {
@@ -48,7 +70,7 @@ export async function loadLockedRooms(
   }
   // Every room has a seat, which tells a skipped room from one that does not exist.
   const busyCodes = new Set([...seatsByCode.keys()].filter((code) => !lockedRooms.has(code)));
-  return { rooms: lockedRooms, busyCodes };
+  return { rooms: lockedRooms, busyCodes, validTokenHashes };
 }
 
 function listChangedStrokes(room: LockedRoom) {
