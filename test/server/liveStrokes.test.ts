@@ -93,6 +93,14 @@ describe('a partial stroke', () => {
     expect(await guest.fetchStrokes()).toMatchObject([{ id: draft.id, points: draft.points, status: 'drawing' }]);
   });
 
+  it('includes the points that arrive together with the disconnect', async () => {
+    const { host, guest } = await createActiveRoom(server);
+    const { id } = await host.startStroke({ points: [10, 10, 0] });
+    host.socket.emit('stroke:points', { id, from: 1, points: [15, 15, 16] });
+    host.socket.close();
+    expect(await guest.waitForBroadcast('stroke:end')).toMatchObject({ points: [10, 10, 0, 5, 5, 16] });
+  });
+
   it('is stored when its author sends room:leave', async () => {
     const { host, guest } = await createActiveRoom(server);
     const draft = await host.startStroke();

@@ -1,5 +1,7 @@
+import { performance } from 'node:perf_hooks';
 import type { Draft, Room } from '@halfsies/shared';
 import type { Session } from '../auth/sessions';
+import type { ScheduleCallback } from '../lib/batchScheduler';
 import type { Metrics } from '../lib/metrics';
 import type { Seat } from '../services/seats';
 import { Inbox, type Dispatch, type ReceivedEvent } from './inbox';
@@ -49,11 +51,14 @@ export class Connection {
   constructor(
     readonly socket: DeviceSocket,
     private readonly metrics: Metrics,
+    scheduleDispatch: ScheduleCallback,
     dispatch: Dispatch,
   ) {
     this.session = socket.data.session;
-    this.inbox = new Inbox(getWebSocket(socket.request), dispatch);
+    this.inbox = new Inbox(getWebSocket(socket.request), scheduleDispatch, dispatch);
     socket.onAny((name: string, ...args: unknown[]) => this.inbox.enqueueEvent(convertToEvent(name, args)));
+    // The events that were read together with the disconnect are still waiting for the scheduler.
+    socket.on('disconnecting', () => this.inbox.dispatchQueuedEvents());
     socket.on('disconnect', () => this.inbox.close());
     socket.conn.on('packet', (packet: EnginePacket) => {
       this.lastContactTime = performance.now();

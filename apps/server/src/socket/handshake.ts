@@ -27,9 +27,11 @@ export async function authenticateSocket(
 }
 
 export function acceptSocket(context: SocketContext, socket: DeviceSocket): void {
-  const { registry, notifier, metrics } = context;
+  const { registry, notifier, metrics, scheduleDispatch } = context;
   notifier.closePreviousSocket(socket.data.instanceKey);
-  const connection: Connection = new Connection(socket, metrics, (event) => dispatchEvent(context, connection, event));
+  const connection: Connection = new Connection(socket, metrics, scheduleDispatch, (event) =>
+    dispatchEvent(context, connection, event),
+  );
   registry.addConnection(connection);
   metrics.connectedSockets.inc();
 

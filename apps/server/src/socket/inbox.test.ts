@@ -6,10 +6,10 @@ const HANDLER_DURATION_MS = 10;
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-function createInbox() {
+function createInbox(scheduleDispatch = (callback: () => void) => callback()) {
   const transport = { pause: vi.fn(), resume: vi.fn() };
   const dispatchedPayloads: unknown[] = [];
-  const inbox = new Inbox(transport, ({ name, payload }) => {
+  const inbox = new Inbox(transport, scheduleDispatch, ({ name, payload }) => {
     dispatchedPayloads.push(payload);
     if (name !== 'stroke:points') return new Promise((resolve) => setTimeout(resolve, HANDLER_DURATION_MS));
   });
@@ -18,6 +18,15 @@ function createInbox() {
   }
   return { inbox, transport, dispatchedPayloads, enqueueEvents };
 }
+
+it('dispatches the events of one read in one scheduled callback', async () => {
+  const { dispatchedPayloads, enqueueEvents } = createInbox(setImmediate);
+  enqueueEvents('stroke:points', 3);
+  expect(dispatchedPayloads).toEqual([]);
+  expect(vi.getTimerCount()).toBe(1);
+  await vi.runAllTimersAsync();
+  expect(dispatchedPayloads).toEqual([0, 1, 2]);
+});
 
 it('holds back the events behind room:join until it completes', async () => {
   const { dispatchedPayloads, enqueueEvents } = createInbox();

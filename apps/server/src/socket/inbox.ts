@@ -1,3 +1,5 @@
+import type { ScheduleCallback } from '../lib/batchScheduler';
+
 /** A hand produces about 20 events a second. Events above this rate are delayed, never dropped. */
 const MAX_EVENTS_PER_WINDOW = 500;
 const RATE_WINDOW_MS = 100;
@@ -30,6 +32,7 @@ export class Inbox {
 
   constructor(
     private readonly transport: Transport,
+    private readonly scheduleDispatch: ScheduleCallback,
     private readonly dispatch: Dispatch,
   ) {}
 
@@ -40,7 +43,9 @@ export class Inbox {
   enqueueEvent(event: ReceivedEvent): void {
     if (this.isClosed) return;
     this.queue.push(event);
-    this.dispatchQueuedEvents();
+    // An earlier event in the queue is already waiting for the scheduler, a completion or the rate limit.
+    if (this.queue.length === 1) this.scheduleDispatch(() => this.dispatchQueuedEvents());
+    this.updateBackpressure();
   }
 
   /** Drops the queued events and ignores further ones. None of them was acknowledged, so the device resends them. */
@@ -51,7 +56,8 @@ export class Inbox {
     this.updateBackpressure();
   }
 
-  private dispatchQueuedEvents(): void {
+  /** Dispatches as many events as the limits allow. */
+  dispatchQueuedEvents(): void {
     while (this.queue[0] && !this.isBlocked && this.pendingCount < MAX_PENDING_EVENTS && this.consumeRateLimit()) {
       const event = this.queue[0];
       this.queue.shift();
