@@ -7,6 +7,21 @@ import { dispatchEvent } from './dispatch';
 import { unwatchRoom } from './roomHandlers';
 import type { DeviceSocket } from './types';
 
+const transportsWithHandshake = new WeakSet<DeviceSocket['conn']>();
+
+/**
+ * Socket.IO middleware. Until a handshake succeeds, Socket.IO starts another for every CONNECT packet, so one
+ * unauthenticated transport could queue any number of queries.
+ */
+export function rejectRepeatedHandshake({ conn }: DeviceSocket, next: (error?: Error) => void): void {
+  if (transportsWithHandshake.has(conn)) {
+    conn.close();
+    return next(new Error('The transport has already started a handshake'));
+  }
+  transportsWithHandshake.add(conn);
+  next();
+}
+
 /** Socket.IO middleware. A refusal reaches the device as a `connect_error` whose message is the error code. */
 export async function authenticateSocket(
   { db, logger }: SocketContext,

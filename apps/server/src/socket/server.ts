@@ -9,7 +9,7 @@ import type { Metrics } from '../lib/metrics';
 import type { RedisClients } from '../lib/redis';
 import { LEASE_RENEWAL_INTERVAL_MS } from '../services/presence';
 import { createSocketContext } from './context';
-import { acceptSocket, authenticateSocket } from './handshake';
+import { acceptSocket, authenticateSocket, rejectRepeatedHandshake } from './handshake';
 import type { SocketServer } from './types';
 import { WebSocketEngine } from './webSocketEngine';
 
@@ -35,6 +35,7 @@ export function attachSocketServer(httpServer: HttpServer, { db, redis, logger, 
   const context = createSocketContext({ cluster: redis ? io : null, db, logger, metrics });
   const { registry, reconciler, commitQueue, notifier } = context;
 
+  io.use(rejectRepeatedHandshake);
   io.use((socket, next) => void authenticateSocket(context, socket, next));
   io.on('connection', (socket) => acceptSocket(context, socket));
 
