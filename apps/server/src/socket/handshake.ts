@@ -38,6 +38,8 @@ export async function authenticateSocket(
     // A Socket.IO client reconnects after a closed transport, but not after a middleware error.
     logger.error({ err: error }, 'Socket authentication failed');
     socket.conn.close();
+    // Socket.IO holds the socket until `next` is called, and sends no error on a closed transport.
+    next(new RequestError('unavailable'));
   }
 }
 
