@@ -70,6 +70,22 @@ describe.skipIf(!(await checkRedisReachable()))('two servers with Redis', { time
     expect([...names]).toEqual(['stroke:start', 'stroke:points', 'stroke:end', 'stroke:status']);
   });
 
+  it('sends a stored stroke once to each other device, as mine only to those of its author', async () => {
+    const { servers, code, host, guest } = await startCluster();
+    const localGuest = await connectWatcher(createTestUser(servers[0].url, guest), code);
+    const localHost = await connectWatcher(host, code);
+    const remoteHost = await connectWatcher(createTestUser(servers[1].url, host), code);
+    await waitForRelay(host, remoteHost);
+
+    const { id } = await host.storeStroke();
+    await host.setStatus(id, 'undone');
+
+    const devices = [localGuest, guest, localHost, remoteHost];
+    await Promise.all(devices.map((device) => device.waitForBroadcast('stroke:status')));
+    const mineFlags = devices.map((device) => device.getPayloads('stroke:end').map((stroke) => stroke.mine));
+    expect(mineFlags).toEqual([[false], [false], [true], [true]]);
+  });
+
   it('replays a live stroke to a device that joins on the other server', async () => {
     const { code, host, guest } = await startCluster();
     const draft = await host.startStroke();

@@ -14,34 +14,32 @@ export function getStoredFields({
   return { rev, order, seq, status, createdAt: createdAt.toISOString() };
 }
 
-function mayHaveOtherDevice({ cluster, registry }: SocketContext, author: Connection, code: string): boolean {
-  const isOtherDevice = (watcher: Connection) => watcher !== author && watcher.session.userId === author.session.userId;
-  return cluster !== null || registry.getWatchers(code).some(isOtherDevice);
-}
-
-/** Sends a committed change to the room's other devices. */
+/** Sends a committed change to the room's other devices: directly on this process, and through Redis to the rest. */
 export function broadcastChange(
-  context: SocketContext,
+  { cluster, registry }: SocketContext,
   author: Connection,
   change: StrokeChange,
   record: StrokeRecord,
 ): void {
   const { code, id } = change;
-  const roomChannel = getRoomChannel(code);
+  const localWatchers = registry.getWatchers(code).filter((watcher) => watcher !== author);
+  const remoteSockets = cluster?.except([author, ...localWatchers].map(({ socket }) => socket.id));
+
   if (change.type !== 'draft') {
-    const status = change.type === 'cancel' ? 'undone' : change.status;
-    author.socket.to(roomChannel).emit('stroke:status', { code, id, status, rev: record.rev });
+    const statusChange = { code, id, status: change.type === 'cancel' ? 'undone' : change.status, rev: record.rev };
+    for (const { socket } of localWatchers) socket.emit('stroke:status', statusChange);
+    remoteSockets?.to(getRoomChannel(code)).emit('stroke:status', statusChange);
     return;
   }
 
   const stroke = { code, ...pickStrokeContent(change), ...getStoredFields(record) };
+  for (const { socket, watch } of localWatchers) {
+    socket.emit('stroke:end', { mine: watch?.seat.id === record.seatId, ...stroke });
+  }
   const seatChannel = getSeatChannel(record.seatId);
-  author.socket
-    .to(roomChannel)
+  remoteSockets
+    ?.to(getRoomChannel(code))
     .except(seatChannel)
     .emit('stroke:end', { mine: false, ...stroke });
-  // A broadcast encodes its payload even if nobody receives it.
-  if (mayHaveOtherDevice(context, author, code)) {
-    author.socket.to(seatChannel).emit('stroke:end', { mine: true, ...stroke });
-  }
+  remoteSockets?.to(seatChannel).emit('stroke:end', { mine: true, ...stroke });
 }
