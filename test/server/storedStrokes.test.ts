@@ -76,6 +76,13 @@ describe('stroke:end', () => {
     expect(guest.getPayloads('stroke:end')).toHaveLength(1);
   });
 
+  it('acknowledges a later repeat with the fields of the first acknowledgement', async () => {
+    const { host } = await createActiveRoom(server);
+    const draft = createDraft(host.room);
+    const expected = await host.sendEvent('stroke:end', draft);
+    expect(await host.sendEvent('stroke:end', draft)).toEqual(expected);
+  });
+
   it('does not reverse an undo when repeated', async () => {
     const { host } = await createActiveRoom(server);
     const draft = await host.storeStroke();
