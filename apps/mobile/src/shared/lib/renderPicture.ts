@@ -2,6 +2,7 @@ import { createPictureRenderer, type PictureRenderer, type SkiaApi, type ZoneStr
 import { createPngEncoder } from './createPngEncoder';
 import type { LayerCaches } from './layerCaches';
 import type { PngEncoder } from './pngEncoder';
+import { waitForNextTask } from './waitForNextTask';
 
 /** Cancellation and progress (0 to 1) of a long job. */
 export type JobOptions = { signal: AbortSignal; onProgress?: (fraction: number) => void };
@@ -16,7 +17,7 @@ const STRIP_ROW_COUNT = 64;
 
 /** Lets the screen handle input and paint, then throws if `signal` was aborted meanwhile. */
 export async function yieldToEventLoop(signal: AbortSignal): Promise<void> {
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await waitForNextTask();
   if (signal.aborted) throw new Error('The job was aborted');
 }
 
