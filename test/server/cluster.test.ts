@@ -9,6 +9,7 @@ import { LOOPBACK_ADDRESS } from '../support/ports';
 import { startServerProcess, startTestServer } from '../support/server';
 import { startTcpProxy } from '../support/tcpProxy';
 import { createTestUser } from '../support/users';
+import { waitUntil } from '../support/waitUntil';
 import {
   connectDevice,
   connectWatcher,
@@ -17,7 +18,6 @@ import {
   getIds,
   runConcurrently,
   stopAfterTest,
-  waitUntil,
 } from './fixtures';
 
 const REDIS_URL = process.env.REDIS_URL || 'redis://localhost:6379';

@@ -2,7 +2,8 @@ import { expect, it, onTestFinished } from 'vitest';
 import { startServerProcess } from '../support/server';
 import { connectSocket } from '../support/sockets';
 import { createDraft } from '../support/strokes';
-import { createActiveRoom, getIds, runConcurrently, stopAfterTest, waitUntil } from './fixtures';
+import { waitUntil } from '../support/waitUntil';
+import { createActiveRoom, getIds, runConcurrently, stopAfterTest } from './fixtures';
 
 const PIPELINE_DEPTH = 5;
 

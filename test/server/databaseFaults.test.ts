@@ -4,6 +4,7 @@ import { startTestServer } from '../support/server';
 import { connectSocket } from '../support/sockets';
 import { createDraft } from '../support/strokes';
 import { startTcpProxy } from '../support/tcpProxy';
+import { waitUntil } from '../support/waitUntil';
 import {
   connectDevice,
   connectWatcher,
@@ -13,7 +14,6 @@ import {
   setSessionIdleDays,
   startFileServer,
   stopAfterTest,
-  waitUntil,
 } from './fixtures';
 
 const server = await startFileServer();

@@ -1,13 +1,10 @@
 import type { BroadcastName, BroadcastPayloads } from '@halfsies/shared';
-import { afterAll, expect, onTestFinished, vi } from 'vitest';
+import { afterAll, expect, onTestFinished } from 'vitest';
 import { startTestServer, type TestServer } from '../support/server';
 import { connectSocket } from '../support/sockets';
 import { createDraft } from '../support/strokes';
 import { createTestUser, type TestUser } from '../support/users';
-
-export function waitUntil<Result>(assertion: () => Result | Promise<Result>) {
-  return vi.waitFor(assertion, { timeout: 25_000, interval: 10 });
-}
+import { waitUntil } from '../support/waitUntil';
 
 /** Starts a server for all tests of the calling file. */
 export async function startFileServer(options?: Parameters<typeof startTestServer>[0]) {
