@@ -27,6 +27,19 @@ test('the picture survives a reload of both devices and a restart of the server'
   }
 });
 
+test('the banner clears when the network returns without a connection change event', async ({ host }) => {
+  const device = await host.openCanvas();
+  // Chromium fires that event only when the speed changes.
+  const speed = { latency: 50, downloadThroughput: 1e7, uploadThroughput: 1e7 };
+  await device.cdp.send('Network.enable');
+  await device.cdp.send('Network.emulateNetworkConditions', { ...speed, offline: true });
+  await expect(device.getText(BANNER_TEXT)).toBeVisible();
+
+  await device.cdp.send('Network.emulateNetworkConditions', { ...speed, offline: false });
+
+  await expect(device.getText(BANNER_TEXT)).toBeHidden();
+});
+
 test('strokes drawn offline arrive in order after the page is closed and opened later', async ({ host, server }) => {
   const device = await host.openCanvas();
   const context = device.page.context();

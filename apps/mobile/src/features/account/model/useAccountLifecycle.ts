@@ -9,6 +9,8 @@ import { createAccountStorage, createLayerCaches } from '#shared/lib';
 import { discardSession, loadPreferences, showNotice, useServices, type Account } from '#shared/model';
 
 const ACCOUNT_QUERIES = { queryKey: ['account'] };
+/** NetInfo can miss the network's return, which would leave the offline banner up while strokes flow. */
+const OFFLINE_REFRESH_INTERVAL_MS = 5_000;
 
 /** Resyncs and refetches whenever the device may have missed something. Returns a function that unsubscribes. */
 function watchConnectivity(sync: SyncClient, token: string): () => void {
@@ -17,7 +19,13 @@ function watchConnectivity(sync: SyncClient, token: string): () => void {
     sync.resync();
     void queryClient.invalidateQueries(ACCOUNT_QUERIES);
   });
-  const unsubscribeFromNetwork = NetInfo.addEventListener(() => sync.resync());
+  let refreshTimer: ReturnType<typeof setTimeout> | undefined;
+  const unsubscribeFromNetwork = NetInfo.addEventListener(({ isConnected }) => {
+    sync.resync();
+    clearTimeout(refreshTimer);
+    // A refresh calls this listener again.
+    if (isConnected === false) refreshTimer = setTimeout(() => void NetInfo.refresh(), OFFLINE_REFRESH_INTERVAL_MS);
+  });
   const unsubscribeFromSync = sync.state.subscribe(({ connectionStatus }, previous) => {
     if (connectionStatus === 'unauthorized') discardSession(token);
     const hasReconnected = connectionStatus === 'connected' && previous.connectionStatus === 'disconnected';
@@ -26,6 +34,7 @@ function watchConnectivity(sync: SyncClient, token: string): () => void {
   return () => {
     appStateSubscription.remove();
     unsubscribeFromNetwork();
+    clearTimeout(refreshTimer);
     unsubscribeFromSync();
   };
 }
