@@ -67,7 +67,7 @@ describe('TouchRouter', () => {
     expect(moveView).toHaveBeenCalledWith({ from: { x: 50, y: 0 }, to: { x: 100, y: 0 }, zoomFactor: 2 });
   });
 
-  it('discards a cancelled finger’s line once a stylus has been used', () => {
+  it('discards a cancelled finger’s line soon after a stylus was used', () => {
     const { router, outcomes } = createRouter();
     tapWithStylus(router);
     drawDeliberateLine(router);
@@ -75,6 +75,17 @@ describe('TouchRouter', () => {
     router.handleCancel();
 
     expect(outcomes).toEqual(['finished', 'cancelled']);
+  });
+
+  it('keeps a cancelled finger’s line long after a stylus was used', () => {
+    const { router, outcomes } = createRouter();
+    tapWithStylus(router);
+    vi.advanceTimersByTime(60_000);
+    drawDeliberateLine(router);
+
+    router.handleCancel();
+
+    expect(outcomes).toEqual(['finished', 'finished']);
   });
 
   it('keeps a deliberate stylus line when the system takes the touch over', () => {

@@ -22,6 +22,8 @@ type ActiveTouch = {
 /** A touch that is interrupted after this much time and distance was a deliberate line, which is kept. */
 const MIN_DELIBERATE_DURATION_MS = 250;
 const MIN_DELIBERATE_PATH_LENGTH = 24;
+/** For this long after a stylus lands, the user is assumed to be holding it. */
+const STYLUS_TIMEOUT_MS = 60_000;
 
 function getMidpoint(first: Point, second: Point): Point {
   return { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 };
@@ -32,14 +34,14 @@ export class TouchRouter {
   /** The touches that count, in the order they began. A palm is never in here. */
   private readonly touches = new Map<number, Touch>();
   private active: ActiveTouch | null = null;
-  private hasSeenStylus = false;
+  private lastStylusTime = -Infinity;
 
   constructor(private readonly handlers: Handlers) {}
 
   handleDown(touch: Touch, isStylus: boolean): void {
     if (this.active?.isStylus) return;
     if (isStylus) {
-      this.hasSeenStylus = true;
+      this.lastStylusTime = performance.now();
       // The palm landed first.
       this.cancelAction();
       this.touches.clear();
@@ -87,9 +89,14 @@ export class TouchRouter {
 
   /** The system cancelled all touches. That is also how it rejects a palm, however far the palm has slid. */
   handleCancel(): void {
-    const isPalm = this.hasSeenStylus && !this.active?.isStylus;
-    if (isPalm) this.cancelAction();
-    else this.interruptAction();
+    const isHoldingStylus = performance.now() - this.lastStylusTime < STYLUS_TIMEOUT_MS;
+    if (isHoldingStylus && !this.active?.isStylus) this.cancelAction();
+    this.interruptTouches();
+  }
+
+  /** Ends all touches, and keeps a deliberate line. */
+  interruptTouches(): void {
+    this.interruptAction();
     this.touches.clear();
     this.handlers.endViewGesture();
   }

@@ -49,7 +49,7 @@ export function DrawingSurface({ onPaintProgress }: Props) {
         renderer && beginTouchAction({ session, viewportStore, getColorAt: renderer.getColorAt }, point),
     });
   }, [session, viewportStore, renderer]);
-  useEffect(() => () => router.handleCancel(), [router]);
+  useEffect(() => () => router.interruptTouches(), [router]);
   const gesture = useMemo(() => createStageGesture(router), [router]);
 
   return (
