@@ -19,7 +19,7 @@ export const PRIVACY_SECTIONS = [
   },
   {
     title: 'Crash reports',
-    body: 'If the app crashes, it may send Sentry the error and the kind of device and system it happened on. A report has no name, sign-in token, room code or drawing in it. You can turn reports off in Settings.',
+    body: 'If the app crashes or freezes, it may send Sentry the error, details of the device and its system, and a random ID for this installation. A report has no name, sign-in token, room code or drawing in it. You can turn reports off in Settings.',
   },
   {
     title: 'Deleting your account',
