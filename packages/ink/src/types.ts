@@ -50,7 +50,7 @@ export interface Scene {
   getBakeRevision(): number;
   /** Draws ground, grid and ink, in that order. */
   draw(compositor: Compositor, options: SceneDrawOptions): void;
-  /** The `#RRGGBB` of ink over ground at a canvas position, at the resolution on screen. */
+  /** The `#RRGGBB` of ink over ground at a canvas position, as in a standard export. */
   getColorAt(x: number, y: number): string;
   /** A zone's baked pixels, up to 5.6 MB. Undefined during a bake, or if little was added since its last cache. */
   exportCache(zone: Zone): Uint8Array | undefined;

@@ -30,7 +30,7 @@ export class InkLayer {
     { tileSize = getTileSize(scale), savesCheckpoints = true } = {},
   ) {
     function createZoneLayer(zone: Zone): ZoneLayer {
-      const regions = getTileRegions(zone, scale, tileSize).filter((region) => hasOverlap(region.rect, rect));
+      const regions = getTileRegions(zone, rect, scale, tileSize);
       const tiles = regions.map((region) => new Tile(painter, region, savesCheckpoints));
       return new ZoneLayer(painter, tiles, scale);
     }
@@ -41,6 +41,7 @@ export class InkLayer {
   setStrokes(finished: ZoneStrokes, live: readonly StrokeContent[]): void {
     this.strokeCount = finished.left.length + finished.right.length;
     for (const zone of ZONES) {
+      if (!hasOverlap(ZONE_RECTS[zone], this.rect)) continue;
       const liveInZone = live.filter((stroke) => stroke.zone === zone && stroke.points.length > 0);
       this.zones[zone].setStrokes(finished[zone], liveInZone);
     }

@@ -5,8 +5,8 @@ import { InkLayer } from './InkLayer';
 import { getCacheScale } from './layerCache';
 
 /**
- * Creates a layer of the whole canvas at the largest scale among `caches`, with the cached strokes already baked.
- * Returns undefined if that scale is below `minScale`, or if no cache of that scale matches `strokes`.
+ * Creates a layer of the whole canvas with the cached strokes already baked, at the largest scale that has a cache
+ * matching `strokes`. Returns undefined if no such scale reaches `minScale`.
  */
 export function restoreLayer(
   painter: Painter,
@@ -14,12 +14,13 @@ export function restoreLayer(
   caches: ZoneCaches,
   minScale: number,
 ): InkLayer | undefined {
-  const scale = Math.max(...Array.from(caches.values(), getCacheScale));
-  if (scale < minScale) return undefined;
-  const layer = new InkLayer(painter, CANVAS_RECT, scale);
-  layer.setStrokes(strokes, []);
-  const results = Array.from(caches, ([zone, bytes]) => layer.zones[zone].baked.importCache(bytes));
-  if (results.includes(true)) return layer;
-  layer.dispose();
+  const scales = Array.from(caches.values(), getCacheScale).filter((scale) => scale >= minScale);
+  for (const scale of new Set(scales.sort((a, b) => b - a))) {
+    const layer = new InkLayer(painter, CANVAS_RECT, scale);
+    layer.setStrokes(strokes, []);
+    const results = Array.from(caches, ([zone, bytes]) => layer.zones[zone].baked.importCache(bytes));
+    if (results.includes(true)) return layer;
+    layer.dispose();
+  }
   return undefined;
 }

@@ -1,6 +1,5 @@
 import { CANVAS_RECT, clamp, type Rect, type Zone } from '@halfsies/shared';
-import { colord } from 'colord';
-import { containsPoint, containsRect, intersectRects, subtractRect } from '../geometry/rect';
+import { containsRect, intersectRects, subtractRect } from '../geometry/rect';
 import { toPixelRect, type Transform } from '../geometry/transform';
 import { InkLayer } from '../layers/InkLayer';
 import { MAX_CACHE_SCALE } from '../layers/layerCache';
@@ -9,7 +8,7 @@ import { Painter } from '../raster/Painter';
 import type { Compositor, Scene, SkiaApi } from '../types';
 import { GridPainter } from './GridPainter';
 import { drawOverGround, EMPTY_CONTENT } from './ground';
-import { readLayerPixels } from './readLayerPixels';
+import { readColorAt } from './readColorAt';
 
 /** Up to this magnification the base layer looks sharp. */
 const MAX_MAGNIFICATION = 1.1;
@@ -99,20 +98,12 @@ export function createScene(skia: SkiaApi, initialPixelScale = MAX_BASE_SCALE): 
       });
     },
 
-    getColorAt(x, y) {
-      const layer = detailLayer && containsPoint(detailLayer.rect, { x, y }) ? detailLayer : baseLayer;
-      const { scale } = layer;
-      const { width, height } = toPixelRect(CANVAS_RECT, { scale, offsetX: 0, offsetY: 0 });
-      const column = clamp(Math.floor(x * scale), 0, width - 1);
-      const row = clamp(Math.floor(y * scale), 0, height - 1);
-      const pixelRect = { x: column, y: row, width: 1, height: 1 };
-      const [r = 0, g = 0, b = 0] = readLayerPixels(skia, layer, content, { pixelRect, scale });
-      return colord({ r, g, b }).toHex().toUpperCase();
-    },
+    getColorAt: (x, y) => readColorAt(painter, content, x, y),
 
     exportCache: (zone) => baseLayer.zones[zone].baked.exportCache(),
 
     importCaches(caches) {
+      if (baseLayer.getProgress() === 1) return;
       const restoredLayer = restoreLayer(painter, content.finished, caches, MIN_BASE_SCALE);
       if (restoredLayer) replaceBaseLayer(restoredLayer);
     },
