@@ -4,11 +4,12 @@ test('a short name is not truncated over the partner’s strip', async ({ host, 
   await guest.user.request('PATCH', '/me', { displayName: 'Theodore' });
   const device = await host.openCanvas();
 
-  const overflowWidths = await device.page
-    .getByText('Theodore', { exact: true })
-    .evaluateAll((tags) => tags.map((tag) => tag.scrollWidth - tag.clientWidth));
+  const readOverflowWidths = () =>
+    device.page
+      .getByText('Theodore', { exact: true })
+      .evaluateAll((tags) => tags.map((tag) => tag.scrollWidth - tag.clientWidth));
 
-  expect(overflowWidths).toEqual([0, 0]);
+  await expect.poll(readOverflowWidths).toEqual([0, 0]);
 });
 
 test('every brush is in view on a phone held sideways', async ({ host }) => {
