@@ -22,7 +22,7 @@ export function createSocketContext({ cluster, db, logger, metrics }: Options) {
   const reconciler = new Reconciler(db, registry, relay);
   const notifier = createNotifier({ cluster, logger, registry, reconciler, relay });
   const commitQueue = new StrokeCommitQueue(db, metrics);
-  // Reading from all sockets first and then writing to all takes about 15% less CPU than alternating between the two.
+  // On a busy core, reading from all sockets and then writing to all takes less CPU than alternating between the two.
   const scheduleDispatch = createBatchScheduler();
   return { cluster, db, logger, metrics, registry, relay, reconciler, notifier, commitQueue, scheduleDispatch };
 }
