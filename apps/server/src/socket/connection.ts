@@ -1,11 +1,10 @@
 import { performance } from 'node:perf_hooks';
-import type { Draft, Room } from '@halfsies/shared';
+import type { Draft, PointEncoder, Room } from '@halfsies/shared';
 import type { Session } from '../auth/sessions';
 import type { ScheduleCallback } from '../lib/batchScheduler';
 import type { Metrics } from '../lib/metrics';
 import type { Seat } from '../services/seats';
 import { Inbox, type Dispatch, type ReceivedEvent } from './inbox';
-import type { PointBuffer } from './pointBuffer';
 import type { DeviceSocket } from './types';
 import { getWebSocket } from './webSocketEngine';
 
@@ -23,7 +22,7 @@ export type Watch = {
   deliveredRev: number;
 };
 
-export type LiveStroke = { header: Omit<Draft, 'points' | 'seat'>; buffer: PointBuffer };
+export type LiveStroke = { header: Omit<Draft, 'points' | 'seat'>; encoder: PointEncoder };
 
 function isCallback(value: unknown): value is ReceivedEvent['acknowledge'] {
   return typeof value === 'function';

@@ -2,6 +2,8 @@ import {
   clampPointsToZone,
   countPoints,
   MAX_POINTS_PER_STROKE,
+  pickStrokeContent,
+  PointEncoder,
   type Draft,
   type PointBatch,
   type StrokeReference,
@@ -10,13 +12,12 @@ import { createPayloadError, RequestError } from '../lib/errors';
 import { assertDraftMatchesSeat, assertRoomOpen } from '../services/strokes/rules';
 import type { Connection, LiveStroke } from './connection';
 import type { LiveBroadcaster } from './liveBroadcaster';
-import { PointBuffer } from './pointBuffer';
 import type { ConnectionRegistry } from './registry';
 
 const MAX_LIVE_STROKES_PER_CONNECTION = 16;
 
-function convertToDraft({ header, buffer }: LiveStroke): Draft {
-  return { points: buffer.encodePoints(), ...header };
+function convertToDraft({ header, encoder }: LiveStroke): Draft {
+  return { points: [...encoder.points], ...header };
 }
 
 /** Holds strokes in memory while they are being drawn, and relays them to the room's other devices. */
@@ -40,25 +41,23 @@ export class LiveStrokeRelay {
       this.broadcastCancel(connection, oldestStroke.header);
     }
 
-    const { code, id, zone, brush, color, size, opacity, seed } = draft;
-    const header = { code, id, zone, brush, color, size, opacity, seed };
-    const points = clampPointsToZone(draft.points, zone);
-    const buffer = new PointBuffer();
-    buffer.appendBatch(points);
-    liveStrokes.set(id, { header, buffer });
-    this.broadcaster.emitToOthers(connection, code, 'stroke:start', { points, ...header });
+    const { points, ...header } = pickStrokeContent(draft);
+    const stroke: LiveStroke = { header: { code: draft.code, ...header }, encoder: new PointEncoder() };
+    stroke.encoder.appendBatch(clampPointsToZone(points, draft.zone));
+    liveStrokes.set(draft.id, stroke);
+    this.broadcaster.emitToOthers(connection, draft.code, 'stroke:start', convertToDraft(stroke));
   }
 
   appendPoints(connection: Connection, { id, from, points }: PointBatch): void {
     const stroke = connection.liveStrokes.get(id);
     if (!stroke) throw new RequestError('stroke_not_found');
-    if (from !== stroke.buffer.pointCount) throw createPayloadError('from', `Expected ${stroke.buffer.pointCount}`);
+    if (from !== stroke.encoder.pointCount) throw createPayloadError('from', `Expected ${stroke.encoder.pointCount}`);
     if (from + countPoints(points) > MAX_POINTS_PER_STROKE) {
       throw createPayloadError('points', `Expected at most ${MAX_POINTS_PER_STROKE} points in a stroke`);
     }
 
     const clampedPoints = clampPointsToZone(points, stroke.header.zone);
-    stroke.buffer.appendBatch(clampedPoints);
+    stroke.encoder.appendBatch(clampedPoints);
     this.broadcaster.emitToOthers(connection, stroke.header.code, 'stroke:points', { id, from, points: clampedPoints });
   }
 
