@@ -7,8 +7,8 @@ import { AppState } from 'react-native';
 import { queryClient, useRequest } from '#shared/api';
 import { createAccountStorage, createLayerCaches } from '#shared/lib';
 import { discardSession, loadPreferences, showNotice, useServices, type Account } from '#shared/model';
+import { ACCOUNT_QUERIES } from './accountQueries';
 
-const ACCOUNT_QUERIES = { queryKey: ['account'] };
 /** NetInfo can miss the network's return, which would leave the offline banner up while strokes flow. */
 const OFFLINE_REFRESH_INTERVAL_MS = 5_000;
 

@@ -1,0 +1,2 @@
+/** Matches every query that holds the signed-in account's data. */
+export const ACCOUNT_QUERIES = { queryKey: ['account'] };
