@@ -74,15 +74,14 @@ export async function startTestServer(options: ServerOptions = {}) {
   };
 }
 
-/** Starts the development entry as a child process. `nodeArguments` precede the entry file. */
-export async function startServerProcess(options: ServerOptions & { nodeArguments?: string[] } = {}) {
+/** Starts the development entry as a child process. */
+export async function startServerProcess(options: ServerOptions = {}) {
   const { environment, handle, dropDatabase } = await allocateResources(options);
-  const nodeArguments = ['--import', 'tsx', ...(options.nodeArguments ?? []), DEV_ENTRY_FILE];
+  const nodeArguments = ['--import', 'tsx', DEV_ENTRY_FILE];
   let child = await spawnServer(nodeArguments, environment, options.onLogLine);
 
   return {
     ...handle,
-    getChildProcess: () => child,
     /** Resolves when the process has exited. The database stays. */
     kill: (signal: NodeJS.Signals = 'SIGKILL') => stopProcess(child, signal),
     /** Sends SIGKILL, if the process is running, and starts another on the same port and database. */
