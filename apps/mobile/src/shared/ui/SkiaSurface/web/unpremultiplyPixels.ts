@@ -1,6 +1,6 @@
 import type { Pixels } from '@halfsies/ink';
 
-/** Converts premultiplied RGBA in place to what `ImageData` expects. CanvasKit's conversion is ten times slower. */
+/** Converts premultiplied RGBA in place to what `ImageData` expects. CanvasKit's conversion is seven times slower. */
 export function unpremultiplyPixels(data: Pixels['data']): Uint8ClampedArray<ArrayBuffer> {
   const pixels = new Int32Array(data.buffer, data.byteOffset, data.length / Int32Array.BYTES_PER_ELEMENT);
   for (let index = 0; index < pixels.length; index++) {
